@@ -1,0 +1,131 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { createTestHoldingFields } from '../../../test/fixtures';
+import { MemoryHoldingServer } from '../../../test/holdingServer';
+import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createId } from '../../common/id';
+import { HoldingStore } from './holdingStore';
+
+const HOLDING_ID = createId();
+let entries, storage, server, store, onSuperseded;
+
+async function openStore(uid = 'user-a') {
+  const openedStore = await HoldingStore.open(storage, uid);
+  await openedStore.loadHoldings();
+  return openedStore;
+}
+
+async function synchronize() {
+  await store.pushMutations(server.send, onSuperseded);
+  await server.deliverChanges(store);
+}
+
+function corruptKey(suffix) {
+  entries.set(
+    [...entries.keys()].find((key) => key.endsWith(suffix)),
+    '{"trunc',
+  );
+}
+
+beforeEach(async () => {
+  entries = new Map();
+  storage = createMemoryStorage(entries);
+  server = new MemoryHoldingServer();
+  onSuperseded = vi.fn();
+  store = await openStore();
+  await store.createHolding(HOLDING_ID, createTestHoldingFields());
+});
+
+describe('HoldingStore', () => {
+  it('keeps an unsent save across a restart', async () => {
+    expect((await openStore()).getSnapshot().holdings).toMatchObject([{ id: HOLDING_ID, syncState: 'pending' }]);
+  });
+
+  it('has the summary before the mirror is read', async () => {
+    expect((await HoldingStore.open(storage, 'user-a')).getSnapshot()).toMatchObject({
+      holdings: null,
+      summary: { holdingCount: 1 },
+    });
+  });
+
+  it("does not show one user's holdings to another", async () => {
+    expect((await openStore('user-b')).getSnapshot().holdings).toEqual([]);
+  });
+
+  it('makes one holding from a repeated create', async () => {
+    await store.createHolding(HOLDING_ID, createTestHoldingFields());
+    expect(store.getSnapshot().queue).toHaveLength(1);
+  });
+
+  it('shows nothing of a save that could not be persisted', async () => {
+    vi.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+    await expect(store.updateHolding(HOLDING_ID, { notes: 'unsaved' })).rejects.toThrow('Disk full');
+    expect(store.getSnapshot().holdings[0].notes).toBeNull();
+  });
+
+  it('has no unchanged holding to download after a restart', async () => {
+    await synchronize();
+    expect(server.getChanges((await openStore()).getSnapshot().cursor)).toEqual([]);
+  });
+
+  it('announces an edit that lost to a newer one', async () => {
+    await synchronize();
+    await store.updateHolding(HOLDING_ID, { notes: 'older' });
+    server.records.set(HOLDING_ID, { ...server.records.get(HOLDING_ID), fieldUpdatedAt: { notes: Date.now() + 1000 } });
+    await synchronize();
+    expect(onSuperseded.mock.calls[0][0].id).toBe(HOLDING_ID);
+  });
+
+  it('writes nothing after it is closed', async () => {
+    await store.close();
+    entries.clear();
+    await store.applyChangePage(0, []);
+    expect(entries.size).toBe(0);
+  });
+
+  it.each(['header', HOLDING_ID.slice(0, 2)])(
+    'rebuilds a corrupt cache entry without dropping the queue (%#)',
+    async (name) => {
+      await synchronize();
+      await store.updateHolding(HOLDING_ID, { notes: 'queued' });
+      corruptKey(`/${name}`);
+      store = await openStore();
+      await server.deliverChanges(store);
+      expect(store.getSnapshot().holdings).toMatchObject([{ notes: 'queued', syncState: 'pending' }]);
+    },
+  );
+
+  it('syncs an invalid holding once it is corrected', async () => {
+    const invalidId = createId();
+    await store.createHolding(invalidId, createTestHoldingFields({ purity: '0.4' }));
+    await synchronize();
+    await store.updateHolding(invalidId, { purity: '0.9' });
+    await synchronize();
+    expect(server.records.get(invalidId).purity).toBe('0.9');
+  });
+
+  describe('over the plan limit', () => {
+    beforeEach(async () => {
+      server.holdingLimit = 0;
+      await store.updateHolding(HOLDING_ID, { notes: 'edited' });
+      await synchronize();
+    });
+
+    it('keeps the holding on the device, marked', () => {
+      expect(store.getSnapshot().holdings).toMatchObject([{ notes: 'edited', syncState: 'limitReached' }]);
+    });
+
+    it('syncs the holding and its edits after an upgrade', async () => {
+      server.holdingLimit = Infinity;
+      await store.retryLimitedHoldings();
+      await synchronize();
+      expect(server.records.get(HOLDING_ID).notes).toBe('edited');
+    });
+
+    it('empties the queue when the holding is deleted', async () => {
+      await store.deleteHolding(HOLDING_ID);
+      await synchronize();
+      expect(store.getSnapshot()).toMatchObject({ holdings: [], queue: [] });
+    });
+  });
+});

@@ -1,0 +1,6 @@
+import { createFxRatesQuery, createSpotPricesQuery } from '../../src/markets/queries';
+
+export const querySamples = {
+  createSpotPricesQuery: [createSpotPricesQuery()],
+  createFxRatesQuery: [createFxRatesQuery()],
+};
