@@ -1,0 +1,30 @@
+import { assertEmulatorEnvironment } from '../emulatorEnvironment';
+import { seedAi } from './ai';
+import { seedCommunity } from './community';
+import { seedDealers } from './dealers';
+import { seedEvents } from './events';
+import { seedFavorites } from './favorites';
+import { seedMarketplace } from './marketplace';
+import { seedMarkets } from './markets';
+import { seedMessages } from './messages';
+import { seedNews } from './news';
+import { seedNotifications } from './notifications';
+import { seedPortfolio } from './portfolio';
+import { seedSales } from './sales';
+import { seedUsers } from './users';
+
+assertEmulatorEnvironment();
+
+await seedUsers();
+await seedPortfolio();
+await seedMarkets();
+await seedNews();
+await seedEvents();
+await seedDealers();
+await seedMarketplace();
+await seedFavorites();
+await seedMessages();
+await seedCommunity();
+await seedAi();
+await seedSales();
+await seedNotifications();

@@ -1,0 +1,1 @@
+export { syncHoldings } from './syncHoldings';

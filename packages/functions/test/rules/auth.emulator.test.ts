@@ -1,0 +1,110 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { describe, expect, it } from 'vitest';
+
+import { createHoldingChangesQuery } from '@fineweight/core/portfolio/queries';
+import { firestore } from '../../src/common/firebase';
+import { createTestUser } from '../users';
+import { connectAs, runQueryAs } from './rulesEnvironment';
+
+const owner = await createTestUser();
+const callers = {
+  owner,
+  'another member': await createTestUser(),
+  'an admin': await createTestUser({ role: 'admin' }),
+  'a signed-out caller': null,
+};
+const MEMBERS = ['owner', 'another member', 'an admin'];
+
+const READERS_BY_PATH = {
+  'users/{uid}': ['owner'],
+  'users/{uid}/settings/preferences': ['owner'],
+  'users/{uid}/holdings/id': ['owner'],
+  'users/{uid}/holdingMutations/id': [],
+  'users/{uid}/rateLimits/id': [],
+  'profiles/{uid}': MEMBERS,
+  'reputations/{uid}': MEMBERS,
+  'spotPrices/gold': MEMBERS,
+  'fxRates/USD': MEMBERS,
+  'deletedUsers/{uid}': [],
+  'unknownCollection/id': [],
+};
+
+function isAllowed(request) {
+  return request.then(
+    () => true,
+    (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
+  );
+}
+
+describe.each(Object.entries(READERS_BY_PATH))('%s', (pathTemplate, readers) => {
+  const path = pathTemplate.replace('{uid}', owner);
+
+  it.each(Object.keys(callers))('has the expected read access for %s', async (caller) => {
+    expect(await isAllowed(connectAs(callers[caller]).doc(path).get())).toBe(readers.includes(caller));
+  });
+
+  it.each(Object.keys(callers))('refuses an arbitrary write from %s', async (caller) => {
+    await assertFails(connectAs(callers[caller]).doc(path).set({ value: 1 }, { merge: true }));
+  });
+
+  it.each(Object.keys(callers))('refuses a delete from %s', async (caller) => {
+    await assertFails(connectAs(callers[caller]).doc(path).delete());
+  });
+});
+
+describe('users/{uid}', () => {
+  it.each([{ role: 'admin' }, { plan: 'premium' }, { planRenewsAt: 1 }, { holdingCount: 0 }, { aiUsedThisMonth: 0 }])(
+    'refuses the owner writing %j',
+    async (fields) => {
+      await assertFails(connectAs(owner).doc(`users/${owner}`).update(fields));
+    },
+  );
+
+  it('cannot be created by the app', async () => {
+    await assertFails(connectAs('new-user').doc('users/new-user').set({ role: 'admin', status: 'active' }));
+  });
+
+  it("admits the owner's query for changed holdings", async () => {
+    await assertSucceeds(runQueryAs(owner, createHoldingChangesQuery(owner, 0)));
+  });
+});
+
+describe.each([
+  {
+    pathTemplate: 'users/{uid}/settings/preferences',
+    validFields: { currency: 'GBP', 'notifications.messages': false },
+    invalidFields: [{ currency: 'JPY' }, { 'notifications.messages': 'yes' }, { 'notifications.other': true }],
+  },
+  {
+    pathTemplate: 'profiles/{uid}',
+    validFields: { displayName: 'New name' },
+    invalidFields: [{ displayName: 'x' }, { displayName: 'x'.repeat(41) }, { avatarUrl: 'https://example.com/a.jpg' }],
+  },
+])('updating $pathTemplate', ({ pathTemplate, validFields, invalidFields }) => {
+  function updateAs(caller, uid, fields) {
+    return connectAs(caller).doc(pathTemplate.replace('{uid}', uid)).update(fields);
+  }
+
+  it('is allowed for the owner', async () => {
+    await assertSucceeds(updateAs(owner, owner, validFields));
+  });
+
+  it.each(['another member', 'an admin', 'a signed-out caller'])('is refused for %s', async (caller) => {
+    await assertFails(updateAs(callers[caller], owner, validFields));
+  });
+
+  it.each(invalidFields)('is refused with %j', async (fields) => {
+    await assertFails(updateAs(owner, owner, fields));
+  });
+
+  it('is refused for a suspended owner', async () => {
+    const uid = await createTestUser({ status: 'suspended' });
+    await assertFails(updateAs(uid, uid, validFields));
+  });
+
+  it('is refused for a deleted owner', async () => {
+    const uid = await createTestUser();
+    await firestore.doc(`deletedUsers/${uid}`).set({});
+    await assertFails(updateAs(uid, uid, validFields));
+  });
+});
