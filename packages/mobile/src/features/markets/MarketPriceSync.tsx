@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+
+import { createMarketPrices } from '@fineweight/core/markets/prices';
+import { createFxRatesQuery, createSpotPricesQuery } from '@fineweight/core/markets/queries';
+import { getReadyData } from '../../services/backend/remoteData';
+import { useLiveQuery } from '../../services/backend/useLiveData';
+import { marketPricesAtom } from './marketPrices';
+
+/** Keeps the cached prices and rates equal to the server's. */
+export function MarketPriceSync(): ReactNode {
+  const spotPrices = getReadyData(useLiveQuery(createSpotPricesQuery()));
+  const fxRates = getReadyData(useLiveQuery(createFxRatesQuery()));
+  const setMarketPrices = useSetAtom(marketPricesAtom);
+  useEffect(() => {
+    if (spotPrices && fxRates) void setMarketPrices(createMarketPrices(spotPrices, fxRates));
+  }, [fxRates, setMarketPrices, spotPrices]);
+  return null;
+}

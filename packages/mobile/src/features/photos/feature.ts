@@ -1,0 +1,3 @@
+import type { Feature } from '../../ui/navigation';
+
+export const photosFeature: Feature = {};

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../../ui/navigation';
+import { useSession } from '../../auth/session';
+import { useHoldingSnapshot } from '../holdingStoreContext';
+import { DashboardView } from './DashboardView';
+
+export function DashboardScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { user } = useSession();
+  const { summary, queue, cursor } = useHoldingSnapshot();
+  return (
+    <DashboardView
+      summary={summary}
+      queue={queue}
+      isDownloading={cursor === 0 && summary.holdingCount === 0 && user.holdingCount > 0}
+      onAddHolding={() => navigation.navigate('HoldingForm', {})}
+      onOpenHolding={(holdingId) => navigation.navigate('HoldingDetail', { holdingId })}
+      onOpenHoldings={() => navigation.navigate('Holdings')}
+    />
+  );
+}

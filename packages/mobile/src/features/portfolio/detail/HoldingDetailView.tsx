@@ -1,0 +1,100 @@
+import type { LocalHolding } from '@fineweight/core/portfolio/sync/mutationQueue';
+import type { ReactNode } from 'react';
+
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { METAL_LABELS, PRODUCT_FORM_LABELS } from '@fineweight/core/common/metal';
+import { getSpotPerOzt } from '@fineweight/core/markets/prices';
+import { valueHolding } from '@fineweight/core/portfolio/valuation';
+import { Button, IconButton } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { FactStrip, FactTable } from '../../../ui/Facts';
+import { formatCalendarDate } from '../../../ui/formatDate';
+import { formatExactNumber, formatMoney, formatNumber } from '../../../ui/formatNumber';
+import { MetalArt } from '../../../ui/MetalArt';
+import { Notice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { Column, Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { useCurrency } from '../../auth/session';
+import { useMarketPrices } from '../../markets/marketPrices';
+import { useBalanceFormat } from '../balances';
+import { MeltHeadline } from '../MeltHeadline';
+
+const SYNC_NOTICES = {
+  pending: { tone: 'neutral', icon: CloudUpload, message: "Saved on this phone. It syncs when you're online." },
+  limitReached: {
+    tone: 'warning',
+    icon: TriangleAlert,
+    message: 'Saved on this phone only, because your plan is full. Upgrade, or delete a holding to make room.',
+  },
+  invalid: {
+    tone: 'warning',
+    icon: TriangleAlert,
+    message: "Saved on this phone only, because some details weren't accepted. Edit it and save again.",
+  },
+} as const;
+
+export interface HoldingDetailViewProps {
+  holding: LocalHolding;
+  onEdit: () => void;
+  onDelete: () => Promise<void>;
+}
+
+export function HoldingDetailView({ holding, onEdit, onDelete }: HoldingDetailViewProps): ReactNode {
+  const currency = useCurrency();
+  const prices = useMarketPrices();
+  const { maskText, formatWeight } = useBalanceFormat();
+  const valuation = valueHolding(holding, currency, prices);
+  const { name, metal, form, year, mint, quantity, purchasedAt, notes, syncState } = holding;
+
+  return (
+    <Screen
+      title="Holding"
+      actions={<IconButton label="Delete holding" icon={Trash} onPress={onDelete} />}
+      footer={<Button fill label="Edit" icon={Pencil} onPress={onEdit} />}
+    >
+      {syncState && <Notice {...SYNC_NOTICES[syncState]} />}
+      <Row gap="lg">
+        <MetalArt metal={metal} form={form} size={64} />
+        <Column fill>
+          <Text role="heading" variant="header">
+            {name}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {[METAL_LABELS[metal], PRODUCT_FORM_LABELS[form], year].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      <MeltHeadline valuation={valuation} />
+      <FactStrip
+        facts={[
+          { label: 'Fine weight', value: formatWeight(valuation.fineOzt) },
+          { label: 'Paid per ozt', value: formatMoney(valuation.cost?.div(valuation.fineOzt) ?? null, currency) },
+          { label: 'Spot per ozt', value: formatMoney(getSpotPerOzt(metal, currency, prices), currency) },
+        ]}
+      />
+      <FactTable
+        facts={[
+          { label: 'Quantity', value: maskText(formatNumber(quantity)) },
+          { label: 'Unit weight', value: `${formatExactNumber(holding.unitWeight)} ${holding.weightUnit}` },
+          { label: 'Purity', value: formatExactNumber(holding.purity) },
+          { label: 'Paid', value: maskText(formatMoney(holding.totalCost, holding.costCurrency)) },
+          { label: 'Purchased', value: purchasedAt && formatCalendarDate(purchasedAt) },
+          { label: 'Mint', value: mint },
+        ]}
+      />
+      {notes ? (
+        <Card gap="xs">
+          <Text variant="secondary" color="textMuted">
+            Notes
+          </Text>
+          <Text selectable>{notes}</Text>
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { HoldingFields } from '@fineweight/core/portfolio/holding';
+import type { CostBasis } from '@fineweight/core/portfolio/holdingForm';
+import type { ReactNode } from 'react';
+
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { toCalendarDate } from '@fineweight/core/common/calendarDate';
+import { CURRENCIES } from '@fineweight/core/common/currency';
+import { createHoldingFormSchema, toHoldingFormValues } from '@fineweight/core/portfolio/holdingForm';
+import { Button } from '../../../ui/Button';
+import { FieldRow } from '../../../ui/form/Field';
+import { FormDateField, FormSegmentedField, FormSelectField, FormTextField } from '../../../ui/form/FormFields';
+import { useDiscardGuard } from '../../../ui/form/useDiscardGuard';
+import { useSchemaForm } from '../../../ui/form/useSchemaForm';
+import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
+import { ErrorNotice } from '../../../ui/Notice';
+import { toOptions } from '../../../ui/option';
+import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stack';
+import { useNow } from '../../../ui/useNow';
+import { useCurrency } from '../../auth/session';
+import { CatalogNameField } from './CatalogNameField';
+import { HoldingPreview } from './HoldingPreview';
+import { MetalContentFields } from './MetalContentFields';
+
+const COST_BASIS_OPTIONS = toOptions<CostBasis>({ perUnit: 'Per unit', total: 'Total' });
+const COST_CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
+
+const holdingFormSchema = createHoldingFormSchema(DECIMAL_SEPARATOR);
+
+export interface HoldingFormViewProps {
+  title: string;
+  initialFields: Partial<HoldingFields>;
+  onSave: (fields: HoldingFields) => Promise<void>;
+}
+
+export function HoldingFormView({ title, initialFields, onSave }: HoldingFormViewProps): ReactNode {
+  const defaultValues = toHoldingFormValues(initialFields, useCurrency(), DECIMAL_SEPARATOR);
+  const { form, submit, submitError } = useSchemaForm({ schema: holdingFormSchema, defaultValues, onSubmit: onSave });
+  const today = toCalendarDate(useNow());
+  useDiscardGuard(form.formState);
+
+  const footer = (
+    <>
+      <Column fill>
+        <HoldingPreview />
+      </Column>
+      <View style={styles.saveButton}>
+        <Button label="Save" onPress={submit} />
+      </View>
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} footer={footer} banner={<ErrorNotice isBanner error={submitError} />}>
+        <CatalogNameField name="name" label="Name" getOtherValues={({ mint }) => ({ mint: mint ?? '' })} />
+        <MetalContentFields nameField="name" />
+        <FieldRow>
+          <FormTextField fill name="cost" label="Cost" inputMode="decimal" />
+          <FormSegmentedField fill name="costBasis" label="Cost is" options={COST_BASIS_OPTIONS} />
+        </FieldRow>
+        <FieldRow>
+          <FormSelectField fill name="costCurrency" label="Paid in" options={COST_CURRENCY_OPTIONS} />
+          <FormDateField fill isOptional name="purchasedAt" label="Purchased" maximumDate={today} />
+        </FieldRow>
+        <FieldRow>
+          <FormTextField fill name="year" label="Year" inputMode="numeric" maxLength={4} />
+          <FormTextField fill name="mint" label="Mint" autoCapitalize="words" />
+        </FieldRow>
+        <FormTextField name="notes" label="Notes" placeholder="Only you can see these" multiline />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({ saveButton: { minWidth: 120 } });

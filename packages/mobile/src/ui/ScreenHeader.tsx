@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, SPACING } from './theme';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** `tab` has a large title. `root` is the first screen of a stack. Neither has a back button. */
+  kind?: 'pushed' | 'modal' | 'tab' | 'root';
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  if (kind === 'tab') {
+    return (
+      <Row style={[styles.header, styles.tabHeader]}>
+        <Text role="heading" variant="title" numberOfLines={1} style={styles.tabTitle}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+    );
+  }
+  return (
+    <Row style={styles.header}>
+      <Row style={styles.side}>
+        {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />}
+        {kind === 'modal' && <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />}
+      </Row>
+      {title ? (
+        <Text role="heading" variant="header" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      <Row justify="flex-end" style={styles.side}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 52, paddingHorizontal: SPACING.xs },
+  side: { flexBasis: MIN_TOUCH_SIZE * 2, flexGrow: 1 },
+  tabHeader: { paddingLeft: SPACING.lg },
+  tabTitle: { flex: 1 },
+  title: { flexShrink: 1 },
+});
