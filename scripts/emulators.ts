@@ -7,7 +7,7 @@ import {
   EMULATOR_PROJECT_ID,
   getEmulatorFunctionsUrl,
 } from '@fineweight/core/dev/emulators';
-import { requireCommand, requireFreePorts } from './prerequisites';
+import { requireCommand, requireFirebaseCli, requireFreePorts } from './prerequisites';
 
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 500;
@@ -34,7 +34,7 @@ export interface RunningEmulators {
   stop: () => Promise<void>;
 }
 
-async function areFunctionsReady(): Promise<boolean> {
+export async function areFunctionsReady(): Promise<boolean> {
   const response = await fetch(`${getEmulatorFunctionsUrl()}/getHealth`).catch(() => null);
   return response?.ok ?? false;
 }
@@ -43,11 +43,7 @@ async function areFunctionsReady(): Promise<boolean> {
 export async function startEmulators(dataDirectory?: string): Promise<RunningEmulators> {
   await Promise.all([
     requireCommand('java', '-version', 'Java is missing. The Firestore emulator needs Java 17 or later.'),
-    requireCommand(
-      'firebase',
-      '--version',
-      'The Firebase CLI is missing. Install it with `npm install --global firebase-tools@14`.',
-    ),
+    requireFirebaseCli(),
     requireFreePorts({ ...EMULATOR_PORTS, inspector: INSPECTOR_PORT }),
   ]);
   await execa('tsx', ['packages/functions/scripts/build.ts', 'dev'], { preferLocal: true, stdio: 'inherit' });

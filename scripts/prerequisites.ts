@@ -15,6 +15,14 @@ export async function requireCommand(command: string, versionFlag: string, messa
   if (failed) exitWithMessage(message);
 }
 
+export function requireFirebaseCli(): Promise<void> {
+  return requireCommand(
+    'firebase',
+    '--version',
+    'The Firebase CLI is missing. Install it with `npm install --global firebase-tools@14`.',
+  );
+}
+
 /** Exits unless each port, keyed by the name of the server that needs it, is free. */
 export async function requireFreePorts(ports: Record<string, number>): Promise<void> {
   for (const [serverName, port] of Object.entries(ports)) {

@@ -1,7 +1,7 @@
-// Bundles one entry into a directory that the Firebase CLI can run or deploy: `build.ts dev` or `build.ts release`.
+// Bundles one entry into a directory that the Firebase CLI can run or deploy: `build.ts dev|release [--watch]`.
 import { copyFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { context } from 'esbuild';
 
 import manifest from '../package.json' with { type: 'json' };
 
@@ -11,7 +11,7 @@ const target = process.argv[2] === 'release' ? 'release' : 'dev';
 const packageDirectory = path.resolve(import.meta.dirname, '..');
 const outputDirectory = path.join(packageDirectory, 'build', target);
 
-await build({
+const bundler = await context({
   absWorkingDir: packageDirectory,
   entryPoints: [target === 'release' ? 'src/index.ts' : 'dev/index.ts'],
   outfile: path.join(outputDirectory, 'index.js'),
@@ -26,6 +26,8 @@ await build({
     js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
   },
 });
+await bundler.rebuild();
+await (process.argv.includes('--watch') ? bundler.watch() : bundler.dispose());
 
 const dependencies = Object.fromEntries(EXTERNAL_PACKAGES.map((name) => [name, manifest.dependencies[name]]));
 const engines = { node: target === 'release' ? '24' : process.versions.node.split('.')[0] };
