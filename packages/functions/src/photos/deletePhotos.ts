@@ -1,0 +1,69 @@
+import type { DocumentPath } from '@fineweight/core/common/query';
+import type { EpochMs } from '@fineweight/core/common/time';
+import type { PhotoRecord } from '@fineweight/core/photos/photo';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { getProfilePath } from '@fineweight/core/auth/profile';
+import { DAY_MS } from '@fineweight/core/common/time';
+import { getPhotoPath } from '@fineweight/core/photos/photo';
+import { getPhotoUrl } from '@fineweight/core/photos/photoUrl';
+import { createDuePhotosQuery, createOwnerPhotosQuery } from '@fineweight/core/photos/queries';
+import { runQuery } from '../common/buildQuery';
+import { firestore, getReference, readDocument } from '../common/firebase';
+import { deletePhoto } from './photoStorage';
+
+const RECHECK_INTERVAL_MS = 7 * DAY_MS;
+
+/** The fields through which any document can name a photo. */
+interface PhotoFields {
+  photoUrls?: string[];
+  inputPhotoUrls?: string[];
+  avatarUrl?: string | null;
+  /** A holding's tombstone keeps its fields. */
+  isDeleted?: boolean;
+}
+
+async function isPhotoInUse(transaction: Transaction, { id, ownerUid, documentPaths }: PhotoRecord): Promise<boolean> {
+  // The user writes the profile directly, so an avatar is never in `documentPaths`.
+  const paths: DocumentPath<PhotoFields>[] = [...documentPaths, getProfilePath(ownerUid)];
+  for (const path of paths) {
+    const { photoUrls = [], inputPhotoUrls = [], avatarUrl, isDeleted } = (await readDocument(path, transaction)) ?? {};
+    if (!isDeleted && [...photoUrls, ...inputPhotoUrls, avatarUrl].includes(getPhotoUrl(id))) return true;
+  }
+  return false;
+}
+
+/** Deletes `photo` if no document names it. Otherwise schedules its next check. */
+export async function deletePhotoIfUnused(transaction: Transaction, photo: PhotoRecord, now: EpochMs): Promise<void> {
+  if (await isPhotoInUse(transaction, photo)) {
+    transaction.update(getReference(getPhotoPath(photo.id)), { checkAt: now + RECHECK_INTERVAL_MS });
+  } else {
+    deletePhoto(transaction, photo.id);
+  }
+}
+
+function checkDuePhoto(photoId: string, now: EpochMs): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    // An attachment since the query has postponed the check.
+    const photo = await readDocument(getPhotoPath(photoId), transaction);
+    if (photo && photo.checkAt <= now) await deletePhotoIfUnused(transaction, photo, now);
+  });
+}
+
+/** Checks every photo that is due at `now`. A run that times out leaves the rest due for the next one. */
+export async function deleteUnusedPhotos(now: EpochMs): Promise<void> {
+  for (;;) {
+    const photos = await runQuery(createDuePhotosQuery(now));
+    if (photos.length === 0) return;
+    await Promise.all(photos.map(({ id }) => checkDuePhoto(id, now)));
+  }
+}
+
+/** Deletes every photo that `uid` uploaded, whether or not a document names it. */
+export async function deleteUserPhotos(uid: string): Promise<void> {
+  for (;;) {
+    const photos = await runQuery(createOwnerPhotosQuery(uid));
+    if (photos.length === 0) return;
+    await firestore.runTransaction(async (transaction) => photos.forEach(({ id }) => deletePhoto(transaction, id)));
+  }
+}
