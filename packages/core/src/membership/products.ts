@@ -9,13 +9,10 @@ export const PRODUCT_IDS: Record<BillingPeriod, string> = {
   yearly: 'com.fineweight.premium.yearly',
 };
 
+export const productIdSchema = z.enum(PRODUCT_IDS);
+
 /** The iOS bundle id and the Android package name. */
 export const APPLICATION_ID = 'com.fineweight.app';
 
 export const storeSchema = z.enum(['appStore', 'playStore']);
 export type Store = z.infer<typeof storeSchema>;
-
-/** Returns undefined for a product that is not a Premium subscription. */
-export function getBillingPeriod(productId: string): BillingPeriod | undefined {
-  return BILLING_PERIODS.find((period) => PRODUCT_IDS[period] === productId);
-}
