@@ -1,3 +1,20 @@
 import type { Feature } from '../../ui/navigation';
 
-export const notificationsFeature: Feature = {};
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+import { NotificationSync } from './NotificationSync';
+
+declare global {
+  interface AppRoutes {
+    Notifications: undefined;
+    NotificationSettings: undefined;
+  }
+}
+
+export const notificationsFeature: Feature = {
+  screens: {
+    Notifications: { component: NotificationsScreen },
+    NotificationSettings: { component: NotificationSettingsScreen },
+  },
+  SessionTasks: NotificationSync,
+};
