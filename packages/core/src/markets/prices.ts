@@ -11,6 +11,7 @@ import { currencySchema } from '../common/currency';
 import { Decimal, positiveDecimalStringSchema } from '../common/decimal';
 import { metalSchema } from '../common/metal';
 import { MINUTE_MS } from '../common/time';
+import { GRAMS_PER_OZT } from '../common/weight';
 
 export const STALE_AFTER_MS = 30 * MINUTE_MS;
 
@@ -52,6 +53,14 @@ export function createMarketPrices(spotPrices: SpotPrice[], fxRates: FxRate[]): 
   };
 }
 
+export function convertWithRates(
+  amount: DecimalValue,
+  fromPerEur: string | undefined,
+  toPerEur: string | undefined,
+): Decimal | null {
+  return fromPerEur && toPerEur ? new Decimal(amount).times(toPerEur).div(fromPerEur) : null;
+}
+
 /** Converts through the EUR cross rates. Returns null when either rate is missing. */
 export function convertCurrency(
   amount: DecimalValue,
@@ -59,10 +68,7 @@ export function convertCurrency(
   to: Currency,
   { fxRates }: Pick<MarketPrices, 'fxRates'>,
 ): Decimal | null {
-  if (from === to) return new Decimal(amount);
-  const fromRate = fxRates[from];
-  const toRate = fxRates[to];
-  return fromRate && toRate ? new Decimal(amount).times(toRate.perEur).div(fromRate.perEur) : null;
+  return from === to ? new Decimal(amount) : convertWithRates(amount, fxRates[from]?.perEur, fxRates[to]?.perEur);
 }
 
 /** Returns the price of one troy ounce, or null when the price or a rate is missing. */
@@ -73,6 +79,15 @@ export function getSpotPerOzt(metal: Metal, currency: Currency, prices: MarketPr
 
 export function getMeltValue(metal: Metal, fineOzt: Decimal, currency: Currency, prices: MarketPrices): Decimal | null {
   return getSpotPerOzt(metal, currency, prices)?.times(fineOzt) ?? null;
+}
+
+export function getSpotPerGram(metal: Metal, currency: Currency, prices: MarketPrices): Decimal | null {
+  return getSpotPerOzt(metal, currency, prices)?.div(GRAMS_PER_OZT) ?? null;
+}
+
+/** Returns the ounces of silver that one ounce of gold buys, or null when either price is missing. */
+export function getGoldSilverRatio({ spotPrices: { gold, silver } }: MarketPrices): Decimal | null {
+  return gold && silver ? new Decimal(gold.priceUsdPerOzt).div(silver.priceUsdPerOzt) : null;
 }
 
 /** Returns the time of the oldest stored quote, or null when there is none. */
