@@ -21,6 +21,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { SuspensionNotice } from '../admin/SuspensionNotice';
 import { useSession } from '../auth/session';
 import { usePlan } from '../membership/usePlan';
 import { NotificationsButton } from '../notifications/NotificationsButton';
@@ -62,7 +63,7 @@ export function MoreView({ nextEventText, unseenNewsText, onOpen, onOpenProfile 
     </>
   );
   return (
-    <Screen title="More" kind="tab" layout="flush" actions={actions}>
+    <Screen title="More" kind="tab" layout="flush" actions={actions} banner={<SuspensionNotice />}>
       <Row>
         <Column fill>
           <ListRow

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** False in the background, in the app switcher and under a system prompt. */
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive',
+  );
+}
