@@ -1,1 +1,3 @@
-export {};
+export { resolveReportCase } from './resolveReportCase';
+export { submitReport } from './submitReport';
+export { liftSuspension } from './suspensions';

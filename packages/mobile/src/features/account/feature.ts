@@ -1,3 +1,11 @@
 import type { Feature } from '../../ui/navigation';
 
-export const accountFeature: Feature = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+declare global {
+  interface AppRoutes {
+    DeleteAccount: undefined;
+  }
+}
+
+export const accountFeature: Feature = { screens: { DeleteAccount: { component: DeleteAccountScreen } } };
