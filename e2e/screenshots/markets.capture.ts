@@ -10,6 +10,7 @@ import { createMember, firestore } from '../support/server';
 test.beforeEach(() => storePriceHistory(Date.now()));
 
 test('prices and charts', async ({ page }) => {
+  await page.clock.install();
   await signIn(page, TEST_LOGINS.free);
   await openTab(page, 'Markets');
   await findChart(page, /^Gold.*past day/);
@@ -22,7 +23,6 @@ test('prices and charts', async ({ page }) => {
   await chooseRadio(page, '1Y');
   await findChart(page, /^Palladium.*past year/);
   await page.context().setOffline(true);
-  await page.clock.install();
   await page.clock.fastForward(40 * MINUTE_MS);
   await captureScreen(page, 'markets-offline');
   await chooseRadio(page, '1W');

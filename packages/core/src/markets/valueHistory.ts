@@ -4,7 +4,6 @@ import type { Metal } from '../common/metal';
 import type { EpochMs } from '../common/time';
 import type { MetalContent } from '../common/weight';
 import type { Holding } from '../portfolio/holding';
-import type { SoldLot } from '../sales/sale';
 import type { PricePoint, TimedValue } from './priceSeries';
 
 import { parseCalendarDate } from '../common/calendarDate';
@@ -15,6 +14,13 @@ import { convertAtPoint } from './priceSeries';
 
 interface Lot extends MetalContent {
   metal: Metal;
+}
+
+/** The part of a holding that one sale removed. A `Sale` has this shape. */
+export interface SoldLot extends Lot {
+  purchasedAt: CalendarDate | null;
+  holdingCreatedAt: EpochMs;
+  soldAt: CalendarDate;
 }
 
 /** The lots that start and stop counting at one point. */

@@ -22,7 +22,12 @@ const PRICE_CHANGES: Record<Metal, number[]> = {
   platinum: [-0.41, 1.1, -2.6, 22],
   palladium: [-1.1, -3.2, -5.4, -8],
 };
-const RATE_CHANGES = [0.05, -0.2, 0.6, 2.5];
+const RATE_CHANGES: Record<Exclude<Currency, 'EUR'>, number[]> = {
+  USD: [0.05, -0.2, 0.6, 2.5],
+  GBP: [-0.04, 0.1, -0.3, 1.2],
+  CAD: [0.12, 0.3, 0.2, -1.4],
+  AUD: [-0.1, -0.5, 1.1, 3.6],
+};
 
 /** The age of every point of every range, ascending from zero. */
 const AGES_MS = [
@@ -61,7 +66,7 @@ export function simulateQuotes(endTime: EpochMs): PriceQuote[] {
   }));
   const rateWalks = CURRENCIES.map((currency) => ({
     currency,
-    ratios: currency === 'EUR' ? undefined : simulateRatios(currency, RATE_DAILY_VOLATILITY, RATE_CHANGES),
+    ratios: currency === 'EUR' ? undefined : simulateRatios(currency, RATE_DAILY_VOLATILITY, RATE_CHANGES[currency]),
   }));
   const scale = (value: string, ratio: number | undefined, decimalPlaces: number): string =>
     ratio === undefined || ratio === 1 ? value : (Number(value) * ratio).toFixed(decimalPlaces);

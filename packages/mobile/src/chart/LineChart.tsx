@@ -1,20 +1,15 @@
 import type { Decimal } from '@fineweight/core/common/decimal';
 import type { TimedValue } from '@fineweight/core/markets/priceSeries';
-import type { SkFont } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { ColorName } from '../ui/theme';
 
-import interMedium from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
-import { Canvas, useFont } from '@shopify/react-native-skia';
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { TEXT_STYLES, useTheme } from '../ui/theme';
 import { useCrosshairGesture } from './interaction/useCrosshairGesture';
-import { AxesLayer } from './render/AxesLayer';
-import { CrosshairLayer } from './render/CrosshairLayer';
-import { SeriesLayer } from './render/SeriesLayer';
+import { ChartCanvas } from './render/ChartCanvas';
+import { getTextWidth, useChartFont } from './render/chartFont';
 import { createChartLayout } from './utils/chartLayout';
 import { formatPointTime } from './utils/timeFormat';
 
@@ -33,10 +28,6 @@ export interface LineChartProps {
   summary: string;
 }
 
-function getTextWidth(font: SkFont, text: string): number {
-  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, glyphWidth) => sum + glyphWidth, 0);
-}
-
 /** A line over a fading fill, as wide as its parent, with a crosshair. */
 export const LineChart = memo(function LineChart({
   history,
@@ -47,8 +38,7 @@ export const LineChart = memo(function LineChart({
   formatValue,
   summary,
 }: LineChartProps): ReactNode {
-  const { colors } = useTheme();
-  const font = useFont(interMedium, TEXT_STYLES.caption.fontSize);
+  const font = useChartFont();
   const [width, setWidth] = useState(0);
   const { gesture, touchX } = useCrosshairGesture();
 
@@ -63,7 +53,6 @@ export const LineChart = memo(function LineChart({
     const measureText = (text: string): number => getTextWidth(font, text);
     return createChartLayout({ points, intervalMs, width, height, hasAxes, getTextWidth: measureText });
   }, [font, formatValue, hasAxes, height, history, intervalMs, width]);
-  const chartStyle = font && { font, colors, lineColor: colors[color] };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -72,15 +61,11 @@ export const LineChart = memo(function LineChart({
         role="img"
         aria-label={summary}
         style={{ height }}
-        // A screen that is not on top can report a width of zero. Keeping the last width avoids a blank frame on return.
+        // A hidden screen can report a width of zero. Keeping the last width avoids a blank frame on return.
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
-        {layout && chartStyle && (
-          <Canvas style={{ width, height }}>
-            {layout.axes && <AxesLayer axes={layout.axes} plot={layout.plot} {...chartStyle} />}
-            <SeriesLayer layout={layout} lineColor={chartStyle.lineColor} />
-            <CrosshairLayer layout={layout} touchX={touchX} {...chartStyle} />
-          </Canvas>
+        {layout && font && (
+          <ChartCanvas layout={layout} touchX={touchX} font={font} color={color} width={width} height={height} />
         )}
       </View>
     </GestureDetector>

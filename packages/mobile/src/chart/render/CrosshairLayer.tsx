@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import type { ActiveStop } from '../interaction/useActiveStop';
 import type { ChartLayout } from '../utils/chartLayout';
 import type { ChartStyle } from './chartStyle';
 
 import { Circle, DashPathEffect, Group, Line } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { findNearestStop } from '../interaction/findNearestStop';
 import { MovingTag } from './TagShape';
 
 const DASH_INTERVALS = [3, 3];
@@ -16,15 +15,11 @@ const DOT_RING_RADIUS = 6;
 
 export interface CrosshairLayerProps extends ChartStyle {
   layout: ChartLayout;
-  touchX: SharedValue<number | null>;
+  stop: ActiveStop;
 }
 
-export function CrosshairLayer({ layout, touchX, font, colors, lineColor }: CrosshairLayerProps): ReactNode {
-  const { plot, stops, axes } = layout;
-  const stop = useDerivedValue(() => {
-    const x = touchX.get();
-    return x === null ? undefined : findNearestStop(stops, x);
-  });
+export function CrosshairLayer({ layout, stop, font, colors, lineColor }: CrosshairLayerProps): ReactNode {
+  const { plot, axes } = layout;
   const opacity = useDerivedValue(() => (stop.get() ? 1 : 0));
   const xTransform = useDerivedValue(() => [{ translateX: stop.get()?.x ?? 0 }]);
   const yTransform = useDerivedValue(() => [{ translateY: stop.get()?.y ?? 0 }]);

@@ -7,7 +7,7 @@ import { createMarketPrices } from '@fineweight/core/markets/prices';
 import { createFxRatesQuery, createSpotPricesQuery } from '@fineweight/core/markets/queries';
 import { getReadyData } from '../../services/backend/remoteData';
 import { useLiveQuery } from '../../services/backend/useLiveData';
-import { useIsAppActive } from '../notifications/useIsAppActive';
+import { useIsAppActive } from '../../ui/useIsAppActive';
 import { marketPricesAtom } from './marketPrices';
 
 /** Keeps the cached prices and rates equal to the server's while the app is in the foreground. */

@@ -1,7 +1,7 @@
 import type { Decimal } from '@fineweight/core/common/decimal';
 import type { PricePoint, PriceRange } from '@fineweight/core/markets/priceSeries';
+import type { SoldLot } from '@fineweight/core/markets/valueHistory';
 import type { Holding } from '@fineweight/core/portfolio/holding';
-import type { SoldLot } from '@fineweight/core/sales/sale';
 import type { ReactNode } from 'react';
 import type { RemoteData } from '../../services/backend/remoteData';
 

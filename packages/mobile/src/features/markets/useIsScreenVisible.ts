@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsAppActive } from '../notifications/useIsAppActive';
+import { useIsAppActive } from '../../ui/useIsAppActive';
 
 /** True while the calling screen is on top and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
