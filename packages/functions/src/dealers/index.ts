@@ -1,1 +1,2 @@
-export {};
+export { applyAsDealer, approveDealer, rejectDealer, revokeDealer } from './applications';
+export { answerQuote, closeQuote, requestQuote } from './quotes';
