@@ -22,6 +22,7 @@ import { Tag } from '../../ui/Tag';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { SuspensionNotice } from '../admin/SuspensionNotice';
+import { AiToolsSection } from '../ai/AiToolsSection';
 import { useSession } from '../auth/session';
 import { usePlan } from '../membership/usePlan';
 import { NotificationsButton } from '../notifications/NotificationsButton';
@@ -82,6 +83,7 @@ export function MoreView({ nextEventText, unseenNewsText, onOpen, onOpenProfile 
         )}
       </Row>
       <Divider />
+      <AiToolsSection />
       <MenuSection title="Explore">
         {renderRow('Community', Users, 'Community', 'Pickups, markets and strategy')}
         {renderRow('Dealers', BadgeCheck, 'Dealers', 'Verified dealers and your quotes')}

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../ui/navigation';
 import { OfflineBanner } from '../../ui/RemoteContent';
 import { Screen } from '../../ui/Screen';
 import { useSession } from '../auth/session';
+import { ExportRows } from '../csv/ExportRows';
 import { MembershipRows } from '../membership/MembershipRows';
 import { usePushPermission } from '../notifications/useRequestPushPermission';
 import { AvatarField } from '../photos/AvatarField';
@@ -90,6 +91,7 @@ export function SettingsScreen(): ReactNode {
           subtitle="Bring in a spreadsheet"
           onPress={() => navigate('CsvImport')}
         />
+        <ExportRows />
       </MenuSection>
       <MenuSection title="Legal">
         {renderLinkRow('Terms of use', links.termsUrl, FileText)}

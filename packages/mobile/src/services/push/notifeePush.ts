@@ -65,11 +65,23 @@ export function createNotifeePush(): Push {
   let pressListener: ((notification: PressedNotification) => void) | null = null;
   // A press can launch the app, and then arrives before the listener does.
   let pendingPress: PressedNotification | null = null;
+  let hasReadInitialNotification = false;
 
-  function handleEvent({ type, detail: { notification } }: Event): void {
-    if (type !== EventType.PRESS || !notification) return;
+  function reportPress(notification: Notification): void {
     if (pressListener) pressListener(toPressedNotification(notification));
     else pendingPress = toPressedNotification(notification);
+  }
+
+  function handleEvent({ type, detail: { notification } }: Event): void {
+    if (type === EventType.PRESS && notification) reportPress(notification);
+  }
+
+  /** iOS reports the launching press as an event. Android keeps it with the activity. */
+  async function reportInitialPress(): Promise<void> {
+    if (hasReadInitialNotification || Platform.OS !== 'android') return;
+    hasReadInitialNotification = true;
+    const initialNotification = await notifee.getInitialNotification();
+    if (initialNotification) reportPress(initialNotification.notification);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -95,6 +107,7 @@ export function createNotifeePush(): Push {
       pressListener = listener;
       if (pendingPress) listener(pendingPress);
       pendingPress = null;
+      void reportInitialPress();
       return () => {
         pressListener = null;
       };

@@ -7,7 +7,7 @@ import { AppState, Keyboard } from 'react-native';
 
 import { useServices } from '../../../services/services';
 import { showToast } from '../../../ui/toast';
-import { useIsAppActive } from '../../notifications/useIsAppActive';
+import { useIsAppActive } from '../../../ui/useIsAppActive';
 import { isAppLockEnabledAtom, isLockDue } from './appLock';
 import { LockView } from './LockView';
 
