@@ -9,6 +9,7 @@ import { invokeAs } from '../../test/invokeAs';
 import { createTestAppStore } from '../../test/membership/appStore';
 import { createPlaySubscription, startTestPlayStore } from '../../test/membership/playStore';
 import { createTestUser } from '../../test/users';
+import { completeOnboarding } from '../auth';
 import { getReference, readDocument } from '../common/firebase';
 import { createAppStoreVerifier } from './appStoreVerifier';
 import { createMembershipFunctions } from './createMembershipFunctions';
@@ -157,6 +158,14 @@ describe('recordPurchase of the release entry', () => {
 
     await expect(recordTransaction()).rejects.toMatchObject({ code: 'receiptInvalid' });
   });
+});
+
+it('completeOnboarding ignores a plan in its request', async () => {
+  const newUid = createId();
+
+  await invokeAs(newUid, completeOnboarding, { displayName: 'New member', currency: 'USD', plan: 'premium' });
+
+  expect(await readPlan(newUid)).toBe('free');
 });
 
 describe('an App Store notification', () => {

@@ -12,7 +12,6 @@ import { useTheme } from '../../ui/theme';
 import { usePendingAction } from '../../ui/usePendingAction';
 import { useSession } from '../auth/session';
 import { describePaidPeriod } from './describePaidPeriod';
-import { useOpenSubscriptionManagement } from './useOpenSubscriptionManagement';
 import { usePlan } from './usePlan';
 import { useRestorePurchases } from './useRestorePurchases';
 
@@ -22,7 +21,6 @@ export function MembershipRows(): ReactNode {
   const navigation = useAppNavigation();
   const { planRenewsAt } = useSession().user;
   const plan = usePlan();
-  const openSubscriptionManagement = useOpenSubscriptionManagement();
   const restore = usePendingAction(useRestorePurchases());
 
   if (plan === 'premium') {
@@ -32,7 +30,7 @@ export function MembershipRows(): ReactNode {
         title="Premium"
         subtitle={describePaidPeriod(planRenewsAt)}
         trailing={<Tag label="Manage" tone="accent" />}
-        onPress={openSubscriptionManagement}
+        onPress={() => navigation.navigate('Paywall')}
       />
     );
   }

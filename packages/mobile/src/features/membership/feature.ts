@@ -3,6 +3,7 @@ import type { Feature } from '../../ui/navigation';
 
 import { MODAL_OPTIONS } from '../../ui/navigation';
 import { PaywallScreen } from './paywall/PaywallScreen';
+import { PurchaseSync } from './PurchaseSync';
 
 declare global {
   interface AppRoutes {
@@ -13,4 +14,5 @@ declare global {
 
 export const membershipFeature: Feature = {
   screens: { Paywall: { component: PaywallScreen, options: MODAL_OPTIONS } },
+  SessionTasks: PurchaseSync,
 };

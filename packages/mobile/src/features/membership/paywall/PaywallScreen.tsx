@@ -1,5 +1,6 @@
 import type { PlanLimits } from '@fineweight/core/membership/plans';
 import type { ReactNode } from 'react';
+import type { Product } from '../../../services/billing/billing';
 import type { RouteProps } from '../../../ui/navigation';
 
 import { useIsFocused } from '@react-navigation/native';
@@ -40,7 +41,8 @@ function useCloseOnUpgrade(): void {
 
 function PremiumOffer({ limit }: { limit: keyof PlanLimits | undefined }): ReactNode {
   const { billing } = useServices();
-  const products = toRemoteData(useQuery({ queryKey: ['billingProducts'], queryFn: () => billing.getProducts() }));
+  const productsQuery = useQuery({ queryKey: ['billingProducts'], queryFn: () => billing.getProducts() });
+  const products = toRemoteData<Product[]>(productsQuery);
   const purchaseFlow = usePurchaseFlow();
   const restorePurchases = useRestorePurchases();
   useCloseOnUpgrade();

@@ -8,7 +8,7 @@ import type { PurchaseFlow } from './usePurchaseFlow';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PLAN_LIMITS } from '@fineweight/core/membership/plans';
 import { getReadyData } from '../../../services/backend/remoteData';
@@ -16,6 +16,7 @@ import { useIsOnline } from '../../../services/connectivity/isOnline';
 import { useServices } from '../../../services/services';
 import { Button, TextButton } from '../../../ui/Button';
 import { getErrorMessage } from '../../../ui/errorMessages';
+import { useAppNavigation } from '../../../ui/navigation';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Column, Row } from '../../../ui/Stack';
@@ -27,7 +28,7 @@ import { PERIOD_LABELS, ProductPicker, ProductPickerSkeleton } from './ProductPi
 import { PurchaseNotice } from './PurchaseNotice';
 
 const LIMIT_REASONS: Record<keyof PlanLimits, string> = {
-  holdings: `The free plan holds up to ${PLAN_LIMITS.free.holdings} holdings.`,
+  holdings: `The free plan has room for ${PLAN_LIMITS.free.holdings} holdings.`,
   activeListings: `You've used all ${PLAN_LIMITS.free.activeListings} of your free listings.`,
   aiRequests: `You've used all ${PLAN_LIMITS.free.aiRequests} of your free AI requests.`,
   communityPosting: 'Posts, comments and likes are part of Premium.',
@@ -45,6 +46,7 @@ export interface PaywallViewProps {
 }
 
 export function PaywallView({ limit, products, purchaseFlow, onRestore }: PaywallViewProps): ReactNode {
+  const navigation = useAppNavigation();
   const { links } = useServices();
   const isOnline = useIsOnline();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>('yearly');
@@ -67,6 +69,10 @@ export function PaywallView({ limit, products, purchaseFlow, onRestore }: Paywal
         onSelect={({ period }) => setSelectedPeriod(period)}
       />
     );
+  }
+
+  function renderLink(title: string, url: string): ReactNode {
+    return <TextButton label={title} onPress={() => navigation.navigate('Browser', { url, title })} />;
   }
 
   function renderAction(): ReactNode {
@@ -108,8 +114,8 @@ export function PaywallView({ limit, products, purchaseFlow, onRestore }: Paywal
           Renews until you cancel in your store account. Your data stays if you leave Premium.
         </Text>
         <Row wrap gap="lg" justify="center">
-          <TextButton label="Terms of use" onPress={() => Linking.openURL(links.termsUrl)} />
-          <TextButton label="Privacy policy" onPress={() => Linking.openURL(links.privacyUrl)} />
+          {renderLink('Terms of use', links.termsUrl)}
+          {renderLink('Privacy policy', links.privacyUrl)}
         </Row>
       </Column>
     </Screen>
