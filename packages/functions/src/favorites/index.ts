@@ -1,1 +1,2 @@
-export {};
+export { notifyWishMatchesOnListingCreate } from './notifyWishMatches';
+export { saveWishItem } from './saveWishItem';
