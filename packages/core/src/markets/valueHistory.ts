@@ -10,7 +10,10 @@ import { parseCalendarDate } from '../common/calendarDate';
 import { Decimal } from '../common/decimal';
 import { METALS } from '../common/metal';
 import { sumFineOzt } from '../portfolio/totals';
-import { convertAtPoint } from './priceSeries';
+import { convertAtPoint, getIntervalIndex, PRICE_RANGE_SPANS } from './priceSeries';
+
+/** No series is finer, so holdings that were created within one such interval share a timeline entry. */
+const RESOLUTION_MS = PRICE_RANGE_SPANS['1D'].intervalMs;
 
 interface Lot extends MetalContent {
   metal: Metal;
@@ -23,55 +26,69 @@ export interface SoldLot extends Lot {
   soldAt: CalendarDate;
 }
 
-/** The lots that start and stop counting at one point. */
+/** What is held from `time` until the next entry. It does not depend on prices. */
+export interface WeightTimelineEntry {
+  time: EpochMs;
+  lotCount: number;
+  fineOztByMetal: Map<Metal, Decimal>;
+}
+
+/** The lots that start and stop counting at one time. */
 interface LotChanges {
   added: Lot[];
   removed: Lot[];
 }
 
-/** Returns the index of the first point at or after `time`. The last point stands for every later time. */
-function findPointIndex(points: PricePoint[], time: EpochMs): number {
-  let lowIndex = 0;
-  let highIndex = points.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if ((points[middleIndex]?.time ?? Infinity) < time) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+/** Returns a time that precedes every range ending at `quoteTime`. It changes once a day, so a timeline is reusable. */
+export function getTimelineStart(quoteTime: EpochMs): EpochMs {
+  const { durationMs, intervalMs } = PRICE_RANGE_SPANS['1Y'];
+  return getIntervalIndex(quoteTime, '1Y') * intervalMs - durationMs;
 }
 
-/** Returns one entry for each point. */
 function groupLotChanges(
   holdings: readonly Holding[],
   soldLots: readonly SoldLot[],
-  points: PricePoint[],
-): LotChanges[] {
-  const changes = points.map((): LotChanges => ({ added: [], removed: [] }));
+  startTime: EpochMs,
+): Map<EpochMs, LotChanges> {
+  const changesByTime = new Map<EpochMs, LotChanges>();
   // Parsing a date costs more than the rest of a holding's work, and many holdings share one.
-  const indexByDate = new Map<CalendarDate, number>();
-  function getDateIndex(date: CalendarDate): number {
-    const index = indexByDate.get(date) ?? findPointIndex(points, parseCalendarDate(date).getTime());
-    indexByDate.set(date, index);
-    return index;
+  const timeByDate = new Map<CalendarDate, EpochMs>();
+
+  function getDateTime(date: CalendarDate): EpochMs {
+    const time = timeByDate.get(date) ?? parseCalendarDate(date).getTime();
+    timeByDate.set(date, time);
+    return time;
   }
-  function getPurchaseIndex(purchasedAt: CalendarDate | null, createdAt: EpochMs): number {
-    return purchasedAt ? getDateIndex(purchasedAt) : findPointIndex(points, createdAt);
+
+  function getPurchaseTime(purchasedAt: CalendarDate | null, createdAt: EpochMs): EpochMs {
+    const time = purchasedAt ? getDateTime(purchasedAt) : Math.ceil(createdAt / RESOLUTION_MS) * RESOLUTION_MS;
+    return Math.max(time, startTime);
+  }
+
+  function getChanges(time: EpochMs): LotChanges {
+    const changes = changesByTime.get(time) ?? { added: [], removed: [] };
+    changesByTime.set(time, changes);
+    return changes;
   }
 
   for (const holding of holdings)
-    changes[getPurchaseIndex(holding.purchasedAt, holding.createdAt)]?.added.push(holding);
+    getChanges(getPurchaseTime(holding.purchasedAt, holding.createdAt)).added.push(holding);
   for (const lot of soldLots) {
-    const purchaseIndex = getPurchaseIndex(lot.purchasedAt, lot.holdingCreatedAt);
-    const saleIndex = getDateIndex(lot.soldAt);
-    if (saleIndex <= purchaseIndex) continue;
-    changes[purchaseIndex]?.added.push(lot);
-    changes[saleIndex]?.removed.push(lot);
+    const purchaseTime = getPurchaseTime(lot.purchasedAt, lot.holdingCreatedAt);
+    const saleTime = getDateTime(lot.soldAt);
+    if (saleTime <= purchaseTime) continue;
+    getChanges(purchaseTime).added.push(lot);
+    getChanges(saleTime).removed.push(lot);
   }
-  return changes;
+  return changesByTime;
 }
 
-function applyLotChanges(fineOztByMetal: Map<Metal, Decimal>, { added, removed }: LotChanges): void {
+function createNextEntry(
+  previous: WeightTimelineEntry | undefined,
+  time: EpochMs,
+  { added, removed }: LotChanges,
+): WeightTimelineEntry {
+  const fineOztByMetal = new Map(previous?.fineOztByMetal);
   for (const metal of METALS) {
     const addedLots = added.filter((lot) => lot.metal === metal);
     const removedLots = removed.filter((lot) => lot.metal === metal);
@@ -79,10 +96,30 @@ function applyLotChanges(fineOztByMetal: Map<Metal, Decimal>, { added, removed }
     const change = sumFineOzt(addedLots).minus(sumFineOzt(removedLots));
     fineOztByMetal.set(metal, change.plus(fineOztByMetal.get(metal) ?? 0));
   }
+  return { time, lotCount: (previous?.lotCount ?? 0) + added.length - removed.length, fineOztByMetal };
+}
+
+/**
+ * Returns the running fine weight of each metal, in ascending order of time. A lot counts from its purchase date, or
+ * from its holding's creation without one, until its sale. Everything before `startTime` forms the first entry.
+ */
+export function createWeightTimeline(
+  holdings: readonly Holding[],
+  soldLots: readonly SoldLot[],
+  startTime: EpochMs,
+): WeightTimelineEntry[] {
+  const sortedChanges = [...groupLotChanges(holdings, soldLots, startTime)].sort(([a], [b]) => a - b);
+  const timeline: WeightTimelineEntry[] = [];
+  for (const [time, changes] of sortedChanges) timeline.push(createNextEntry(timeline.at(-1), time, changes));
+  return timeline;
 }
 
 /** Returns null when the point lacks a rate, or the price of a metal that is held. */
-function getMeltAtPoint(fineOztByMetal: Map<Metal, Decimal>, currency: Currency, point: PricePoint): Decimal | null {
+function getMeltAtPoint(
+  { fineOztByMetal }: WeightTimelineEntry,
+  point: PricePoint,
+  currency: Currency,
+): Decimal | null {
   let meltUsd = new Decimal(0);
   for (const [metal, fineOzt] of fineOztByMetal) {
     const priceUsd = point.pricesUsd[metal];
@@ -93,21 +130,21 @@ function getMeltAtPoint(fineOztByMetal: Map<Metal, Decimal>, currency: Currency,
 }
 
 /**
- * Returns the portfolio's melt value at each point, from the first at which anything is held. Each lot changes a
- * running fine weight once, so the work grows with lots plus points. The last value is the current melt value.
+ * Returns the melt value at each point, from the first at which anything is held. The last point also counts the
+ * changes after it, so that its value is the current melt value.
  */
 export function getValueHistory(
-  holdings: readonly Holding[],
-  soldLots: readonly SoldLot[],
+  timeline: WeightTimelineEntry[],
   points: PricePoint[],
   currency: Currency,
 ): TimedValue[] {
-  const changes = groupLotChanges(holdings, soldLots, points);
-  const fineOztByMetal = new Map<Metal, Decimal>();
   const history: TimedValue[] = [];
-  for (const [index, point] of points.entries()) {
-    if (changes[index]) applyLotChanges(fineOztByMetal, changes[index]);
-    const value = fineOztByMetal.size > 0 ? getMeltAtPoint(fineOztByMetal, currency, point) : null;
+  let entryIndex = -1;
+  for (const point of points) {
+    while ((timeline[entryIndex + 1]?.time ?? Infinity) <= point.time) entryIndex += 1;
+    const entry = point === points.at(-1) ? timeline.at(-1) : timeline[entryIndex];
+    if (!entry || (entry.lotCount === 0 && history.length === 0)) continue;
+    const value = getMeltAtPoint(entry, point, currency);
     if (value) history.push({ time: point.time, value });
   }
   return history;

@@ -7,8 +7,9 @@ import type { RemoteData } from '../../services/backend/remoteData';
 
 import { useCallback, useMemo } from 'react';
 
+import { getOldestQuoteTime } from '@fineweight/core/markets/prices';
 import { clipToRange, PRICE_RANGE_SPANS, summarizeHistory } from '@fineweight/core/markets/priceSeries';
-import { getValueHistory } from '@fineweight/core/markets/valueHistory';
+import { createWeightTimeline, getTimelineStart, getValueHistory } from '@fineweight/core/markets/valueHistory';
 import { LineChart } from '../../chart/LineChart';
 import { getReadyData } from '../../services/backend/remoteData';
 import { formatMoney } from '../../ui/formatNumber';
@@ -18,6 +19,7 @@ import { getChangeColor } from '../../ui/tone';
 import { useCurrency } from '../auth/session';
 import { useBalanceFormat } from '../portfolio/balances';
 import { ChartPlaceholder } from './ChartPlaceholder';
+import { useMarketPrices } from './marketPrices';
 import { RANGE_NAMES, RANGE_OPTIONS } from './priceRanges';
 
 const CHART_HEIGHT = 128;
@@ -41,9 +43,16 @@ export function ValueHistoryView({
   const currency = useCurrency();
   const { isHidden } = useBalanceFormat();
   const points = getReadyData(series);
+  const quoteTime = getOldestQuoteTime(useMarketPrices());
+  const startTime = quoteTime === null ? null : getTimelineStart(quoteTime);
+  // Only this step grows with the holdings. A new quote or another range reuses it.
+  const timeline = useMemo(
+    () => (holdings && startTime !== null ? createWeightTimeline(holdings, soldLots, startTime) : []),
+    [holdings, soldLots, startTime],
+  );
   const history = useMemo(
-    () => (holdings && points ? getValueHistory(holdings, soldLots, clipToRange(points, range), currency) : []),
-    [currency, holdings, points, range, soldLots],
+    () => getValueHistory(timeline, clipToRange(points ?? [], range), currency),
+    [currency, points, range, timeline],
   );
   const summary = useMemo(() => summarizeHistory(history), [history]);
   const formatValue = useCallback(
