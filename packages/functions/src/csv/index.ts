@@ -1,1 +1,3 @@
-export {};
+export { exportCsv } from './exportCsv';
+export { importHoldings } from './importHoldings';
+export { undoImport } from './undoImport';

@@ -1,1 +1,2 @@
-export {};
+export { recordSale } from './recordSale';
+export { undoSale } from './undoSale';

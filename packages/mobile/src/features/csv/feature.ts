@@ -1,3 +1,15 @@
 import type { Feature } from '../../ui/navigation';
 
-export const csvFeature: Feature = {};
+import { CsvImportScreen } from './CsvImportScreen';
+import { ImportUpload } from './ImportUpload';
+
+declare global {
+  interface AppRoutes {
+    CsvImport: undefined;
+  }
+}
+
+export const csvFeature: Feature = {
+  screens: { CsvImport: { component: CsvImportScreen } },
+  SessionTasks: ImportUpload,
+};

@@ -1,0 +1,80 @@
+import type { CatalogProduct } from '../../catalog/catalog';
+import type { Currency } from '../../common/currency';
+import type { Metal, ProductForm } from '../../common/metal';
+import type { CurrencyMark } from '../cells/money';
+import type { NumberReadings } from '../cells/number';
+import type { SheetUnit } from '../cells/weight';
+import type { ColumnField, ColumnHeader, ColumnMapping } from '../columns';
+import type { NumberGroup, SheetConventions } from '../conventions';
+import type { QuestionLog } from '../questions';
+import type { Sheet, SheetFormat } from '../sheet';
+
+import { parseCurrencyMark } from '../cells/money';
+import { findCatalogProducts, findForm, findMetals } from '../cells/product';
+import { findPurity } from '../cells/purity';
+import { parseWeightUnit } from '../cells/weight';
+import { getColumnField, parseHeader } from '../columns';
+import { memoizeByText } from '../memoize';
+
+const QUANTITY_SAMPLE_SIZE = 20;
+
+/** Everything beyond its own cells that reading a row needs. The functions cache their results. */
+export interface RowContext {
+  format: SheetFormat;
+  headerCells: string[];
+  mapping: ColumnMapping;
+  headers: Partial<Record<ColumnField, ColumnHeader>>;
+  /** No column is the quantity, but one that is not used holds only small whole numbers and may be it. */
+  hasUnmappedCounts: boolean;
+  memberCurrency: Currency;
+  conventions: SheetConventions;
+  questions: QuestionLog;
+  findMetals: (text: string) => Metal[];
+  findForm: (text: string) => ProductForm | null;
+  findPurity: (text: string) => string | null;
+  findCatalogProducts: (catalogWords: string) => CatalogProduct[];
+  parseWeightUnit: (text: string) => SheetUnit | null;
+  parseCurrencyMark: (text: string) => CurrencyMark | null;
+}
+
+function hasUnmappedCounts({ headerCells, rows }: Sheet, mapping: ColumnMapping): boolean {
+  const sampleRows = rows.slice(0, QUANTITY_SAMPLE_SIZE);
+  return headerCells.some(
+    (_, index) =>
+      !getColumnField(mapping, index) && sampleRows.some(({ cells }) => /^\s*\d{1,3}\s*$/.test(cells[index] ?? '')),
+  );
+}
+
+export function createRowContext(
+  sheet: Sheet,
+  parts: Pick<RowContext, 'mapping' | 'memberCurrency' | 'conventions' | 'questions'>,
+): RowContext {
+  const { format, headerCells } = sheet;
+  const headerEntries = Object.entries(parts.mapping).map(([field, index]) => [
+    field,
+    parseHeader(headerCells[index] ?? ''),
+  ]);
+  return {
+    ...parts,
+    format,
+    headerCells,
+    headers: Object.fromEntries(headerEntries),
+    hasUnmappedCounts: parts.mapping.quantity === undefined && hasUnmappedCounts(sheet, parts.mapping),
+    findMetals: memoizeByText(findMetals),
+    findForm: memoizeByText(findForm),
+    findPurity: memoizeByText(findPurity),
+    findCatalogProducts: memoizeByText(findCatalogProducts),
+    parseWeightUnit: memoizeByText(parseWeightUnit),
+    parseCurrencyMark: memoizeByText(parseCurrencyMark),
+  };
+}
+
+/** Chooses between a number's readings by the file's convention, and asks when the file has none. */
+export function resolveNumber(readings: NumberReadings, cell: string, group: NumberGroup, context: RowContext): string {
+  if (readings['.'] === readings[',']) return readings['.'];
+  // Apps write these columns with a dot in every locale. Only StakTrakr's prices follow the user's.
+  const isMachineWritten = context.format === 'fineweight' || (context.format !== 'other' && group === 'weight');
+  const separator = context.conventions.getDecimalSeparator(group, cell);
+  if (isMachineWritten && !separator) return readings['.'];
+  return readings[separator ?? context.questions.getAnswer('decimalSeparator', cell)];
+}

@@ -1,0 +1,59 @@
+import type { ColumnField, ColumnMapping } from './columns';
+
+/** One row's trimmed text by field. A field without a column, or with a placeholder such as "n/a", is blank. */
+export type RowCells = Record<ColumnField, string>;
+
+const PLACEHOLDERS = new Set(
+  ['-', '--', '–', '—', '?', 'N/a', '#N/a', 'Na', 'NaN', 'Null', 'None', 'Unknown', 'Tbd'].flatMap((text) => [
+    text,
+    text.toLowerCase(),
+    text.toUpperCase(),
+  ]),
+);
+
+const TOTALS_PATTERN =
+  /^(grand |sub[ -]?|gold |silver |platinum |palladium )?(totals?|sum|summe|gesamt|gesamtsumme)( (gold|silver|platinum|palladium|cost|value|stack|\(.*\)))?:?$/i;
+
+function getText(cells: string[], columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : (cells[columnIndex] ?? '').trim();
+}
+
+/** Also unwraps `="1/10"` and `'1/10`, which keep a spreadsheet from converting the value. */
+function getValue(cells: string[], columnIndex: number | undefined): string {
+  if (columnIndex === undefined) return '';
+  const text = (cells[columnIndex] ?? '').trim();
+  if (PLACEHOLDERS.has(text)) return '';
+  return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(.*)$/, '$1$2') : text;
+}
+
+export function getRowCells(cells: string[], mapping: ColumnMapping): RowCells {
+  return {
+    name: getText(cells, mapping.name),
+    mint: getText(cells, mapping.mint),
+    notes: getText(cells, mapping.notes),
+    metal: getValue(cells, mapping.metal),
+    composition: getValue(cells, mapping.composition),
+    form: getValue(cells, mapping.form),
+    year: getValue(cells, mapping.year),
+    quantity: getValue(cells, mapping.quantity),
+    unitWeight: getValue(cells, mapping.unitWeight),
+    totalWeight: getValue(cells, mapping.totalWeight),
+    fineWeight: getValue(cells, mapping.fineWeight),
+    weightUnit: getValue(cells, mapping.weightUnit),
+    purity: getValue(cells, mapping.purity),
+    totalCost: getValue(cells, mapping.totalCost),
+    unitCost: getValue(cells, mapping.unitCost),
+    cost: getValue(cells, mapping.cost),
+    currency: getValue(cells, mapping.currency),
+    purchasedAt: getValue(cells, mapping.purchasedAt),
+    disposition: getValue(cells, mapping.disposition),
+  };
+}
+
+/** True for a row that describes no holding: a totals row, a comment or a repeat of the header. */
+export function isLayoutRow(cells: string[], rowCells: RowCells, headerCells: string[]): boolean {
+  if (cells[0] === headerCells[0] && headerCells.every((header, index) => header === cells[index]?.trim())) return true;
+  if (rowCells.metal && rowCells.purity && !TOTALS_PATTERN.test(rowCells.metal)) return false;
+  const texts = cells.map((cell) => cell.trim()).filter(Boolean);
+  return texts.some((text) => TOTALS_PATTERN.test(text)) || (texts.length === 1 && /^(#|\/\/)/.test(texts[0] ?? ''));
+}
