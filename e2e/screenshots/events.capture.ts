@@ -29,7 +29,7 @@ test('sample shows', async ({ page, addEvent }) => {
   await expect(getButton(page, /^Unsave Front Range/)).toBeVisible();
   await captureScreen(page, 'events-saved');
   await fillFields(page, { 'Search by city': 'Atlantis' });
-  await expect(getText(page, 'No shows in that city')).toBeVisible();
+  await expect(getText(page, 'No saved shows in that city')).toBeVisible();
   await captureScreen(page, 'events-no-results');
 });
 

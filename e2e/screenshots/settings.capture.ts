@@ -13,6 +13,7 @@ test('More and Settings', async ({ page }) => {
   await tapButton(page, /^Currency/);
   await captureScreen(page, 'settings-currency');
   await tapButton(page, 'Dismiss');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-bottom');
   await tapButton(page, /^Sign out/);
@@ -26,8 +27,14 @@ test('More and Settings', async ({ page }) => {
 
 test('an admin with a long name, and the app lock', async ({ page }) => {
   const displayName = 'The Honourable Keeper of the Sovereigns';
-  await signIn(page, await createMember({ displayName, role: 'admin', plan: 'premium' }));
+  await signIn(page, await createMember({ role: 'admin', plan: 'premium' }));
   await openTab(page, 'More');
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^Display name/);
+  await fillFields(page, { 'Display name': displayName });
+  await tapButton(page, 'Save');
+  await expect(getButton(page, `Display name ${displayName}`)).toBeVisible();
+  await tapButton(page, 'Back');
   await captureScreen(page, 'settings-more-admin');
   await tapButton(page, 'Settings');
   page.once('dialog', (dialog) => dialog.accept());

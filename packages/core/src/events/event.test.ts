@@ -14,7 +14,7 @@ describe('eventFieldsSchema', () => {
     ['a 32-day event', '2027-03-01', '2027-04-01', ['A show can last at most 31 days.']],
     ['an end before the start', '2027-03-02', '2027-03-01', ["The last day can't be before the first."]],
     ['a day that does not exist', '2027-02-29', '2027-03-01', ['Choose the first day.']],
-    ['missing dates', '', '', ['Choose the first day.', 'Choose the last day.']],
+    ['missing dates', null, null, ['Choose the first day.', 'Choose the last day.']],
   ])('validates %s', (_name, startDate, endDate, expectedMessages) => {
     expect(getMessages(eventFieldsSchema, { startDate, endDate })).toEqual(expectedMessages);
   });

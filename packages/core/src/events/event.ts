@@ -42,8 +42,17 @@ export const eventFieldsSchema = z
 
 export type EventFields = z.infer<typeof eventFieldsSchema>;
 
+/** A date is null until it is chosen. */
+export interface EventFormValues extends Omit<EventFields, 'startDate' | 'endDate'> {
+  startDate: CalendarDate | null;
+  endDate: CalendarDate | null;
+}
+
 /** Refuses a new last day before the admin's `today`, which the server cannot know. A past event stays editable. */
-export function createEventFormSchema(today: CalendarDate, storedFields?: EventFields): typeof eventFieldsSchema {
+export function createEventFormSchema(
+  today: CalendarDate,
+  storedFields?: EventFields,
+): z.ZodType<EventFields, EventFormValues> {
   return eventFieldsSchema.refine(({ endDate }) => endDate >= today || endDate === storedFields?.endDate, {
     path: ['endDate'],
     error: 'That day has already passed.',

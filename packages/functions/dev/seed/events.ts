@@ -32,7 +32,7 @@ const SAMPLE_EVENTS = [
 
 const DESCRIPTION =
   'More than 120 dealer tables of bullion, world coins and supplies, with free appraisals and a testing bench.\n\n' +
-  'Doors open from 10:00 to 18:00. Admission is 5 at the door, and free for children. This is an invented sample show.';
+  'Doors open from 10:00 to 18:00. Tickets are sold at the door, and children get in free. This is an invented sample show.';
 
 export async function seedEvents(): Promise<void> {
   const now = Date.now();

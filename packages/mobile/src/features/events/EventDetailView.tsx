@@ -32,6 +32,8 @@ import { DateTile } from './DateTile';
 import { formatCountdown, formatDateRange, formatDay } from './eventDates';
 import { MissingEventState } from './MissingEventState';
 
+const MAX_LARGE_NAME_LENGTH = 40;
+
 export interface EventDetailViewProps {
   event: RemoteData<EventRecord | null>;
   isSaved: boolean;
@@ -75,19 +77,17 @@ function EventDetails({
         <DateTile isLarge date={event.startDate} />
         <Column fill gap="sm" align="flex-start">
           <Tag label={formatCountdown(event, today)} tone={event.endDate < today ? 'neutral' : upcomingTone} />
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={event.name.length > MAX_LARGE_NAME_LENGTH ? 'header' : 'title'}>
             {event.name}
           </Text>
         </Column>
       </Row>
       <Card isFlush>
-        <ListRow icon={Calendar} title={formatDateRange(event)} subtitle={formatWeekdays(event)} />
         <ListRow
-          icon={MapPin}
-          title={event.city}
-          subtitle={event.venue}
+          icon={Calendar}
+          title={formatDateRange(event)}
+          subtitle={formatWeekdays(event)}
           hasDivider={canRemind}
-          trailing={<TextButton label="Map" onPress={() => openInMaps(event)} />}
         />
         {canRemind && (
           <SwitchRow
@@ -108,6 +108,15 @@ function EventDetails({
           trailing={<TextButton label="Change" onPress={onOpenNotificationSettings} />}
         />
       )}
+      <Column gap="sm">
+        <Text role="heading" variant="bodyStrong">
+          {event.city}
+        </Text>
+        <Text selectable color="textMuted">
+          {event.venue}
+        </Text>
+        <Button label="Open in Maps" icon={MapPin} variant="secondary" onPress={() => openInMaps(event)} />
+      </Column>
       {event.description ? (
         <Column gap="sm">
           <Text role="heading" variant="bodyStrong">
@@ -127,7 +136,7 @@ export function EventDetailView(props: EventDetailViewProps): ReactNode {
   const skeleton = (
     <SkeletonGroup gap="lg">
       <Skeleton width="70%" height={78} radius={RADIUS.card} />
-      <Skeleton height={176} radius={RADIUS.card} />
+      <Skeleton height={120} radius={RADIUS.card} />
     </SkeletonGroup>
   );
   const saveButton = (

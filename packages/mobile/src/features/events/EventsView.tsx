@@ -55,7 +55,11 @@ export function EventsView({
     );
     if (filter.cityText.trim()) {
       return (
-        <EmptyState icon={SearchX} title="No shows in that city" message="Check the spelling, or try a city nearby.">
+        <EmptyState
+          icon={SearchX}
+          title={filter.isSavedOnly ? 'No saved shows in that city' : 'No shows in that city'}
+          message="Check the spelling, or try a city nearby."
+        >
           {showAllButton}
         </EmptyState>
       );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Profile & Settings" layout="flush" banner={<OfflineBanner />}>
+    <Screen title="Settings" layout="flush" banner={<OfflineBanner />}>
       <AvatarField />
       <ListRow
         icon={UserRound}
@@ -86,7 +86,7 @@ export function SettingsScreen(): ReactNode {
       </MenuSection>
       <MenuSection title="Your data">
         <ListRow
-          icon={FileUp}
+          icon={FileDown}
           title="Import from CSV"
           subtitle="Bring in a spreadsheet"
           onPress={() => navigate('CsvImport')}

@@ -1,4 +1,4 @@
-import type { EventFields } from '@fineweight/core/events/event';
+import type { EventFields, EventFormValues } from '@fineweight/core/events/event';
 import type { ReactNode } from 'react';
 
 import { FormProvider } from 'react-hook-form';
@@ -13,7 +13,14 @@ import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useToday } from '../eventDates';
 
-const BLANK_FIELDS: EventFields = { name: '', startDate: '', endDate: '', city: '', venue: '', description: '' };
+const BLANK_VALUES: EventFormValues = {
+  name: '',
+  startDate: null,
+  endDate: null,
+  city: '',
+  venue: '',
+  description: '',
+};
 
 export interface EventFormViewProps {
   /** Absent for a new event. */
@@ -24,7 +31,7 @@ export interface EventFormViewProps {
 export function EventFormView({ storedFields, onSave }: EventFormViewProps): ReactNode {
   const { form, submit, submitError } = useSchemaForm({
     schema: createEventFormSchema(useToday(), storedFields),
-    defaultValues: storedFields ?? BLANK_FIELDS,
+    defaultValues: storedFields ?? BLANK_VALUES,
     onSubmit: onSave,
   });
   useDiscardGuard(form.formState);

@@ -1,5 +1,6 @@
 import type { EpochMs } from '@fineweight/core/common/time';
 import type { ReactNode } from 'react';
+import type { AuthenticationResult } from '../../../services/deviceAuthentication/deviceAuthentication';
 
 import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -20,10 +21,7 @@ export function AppLockGate(): ReactNode {
   const isAppActive = useIsAppActive();
   const isAuthenticatingRef = useRef(false);
 
-  async function unlock(): Promise<void> {
-    if (isAuthenticatingRef.current) return;
-    isAuthenticatingRef.current = true;
-    const result = await deviceAuthentication.authenticateOwner('Unlock Fineweight');
+  async function applyResult(result: AuthenticationResult): Promise<void> {
     isAuthenticatingRef.current = false;
     setHasFailed(result === 'failed');
     // Removing the device's passcode requires that passcode, so `unavailable` also proves the owner.
@@ -34,10 +32,14 @@ export function AppLockGate(): ReactNode {
     }
   }
 
-  const promptToUnlock = useEffectEvent(() => {
+  async function unlock(): Promise<void> {
+    if (isAuthenticatingRef.current) return;
+    isAuthenticatingRef.current = true;
     Keyboard.dismiss();
-    void unlock();
-  });
+    await deviceAuthentication.authenticateOwner('Unlock Fineweight').then(applyResult);
+  }
+
+  const promptToUnlock = useEffectEvent(() => void unlock());
   useEffect(() => {
     if (isLocked) promptToUnlock();
   }, [isLocked]);
