@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { RouteProps } from '../../../ui/navigation';
+
+import { getPriceGuidanceContract } from '@fineweight/core/ai/contracts';
+import { useCallable } from '../../../services/backend/useCallable';
+import { useCurrency } from '../../auth/session';
+import { useAiTool } from '../useAiTool';
+import { PriceView } from './PriceView';
+
+export function PriceScreen({ route }: RouteProps<'AiPrice'>): ReactNode {
+  const { blocker, submitRequest } = useAiTool();
+  const currency = useCurrency();
+  const getPriceGuidance = useCallable(getPriceGuidanceContract);
+
+  function submitDescription(description: string): Promise<void> {
+    return submitRequest(description, (requestId) => getPriceGuidance({ requestId, description, currency }));
+  }
+
+  return <PriceView key={route.params?.formKey} blocker={blocker} onSubmit={submitDescription} />;
+}
