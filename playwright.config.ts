@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 
 const previewPort = Number(process.env.PREVIEW_PORT ?? 4173);
 const previewOptions = `--config dev/preview/vite.config.mts --mode development --outDir ../../build/preview-${previewPort}`;
+// Vite refuses a second preview of one project by default. A run with its own port and output directory is deliberate.
+const serverOptions = `--port ${previewPort} ${process.env.PREVIEW_PORT ? '--bypass-lock' : ''}`;
 
 function findChromium(): string {
   try {
@@ -53,7 +55,7 @@ export default defineConfig({
     cwd: 'packages/mobile',
     // A development build keeps React's warnings, which fail a test.
     env: { NODE_ENV: 'development' },
-    command: `npx vite build ${previewOptions} && npx vite preview ${previewOptions} --port ${previewPort}`,
+    command: `npx vite build ${previewOptions} && npx vite preview ${previewOptions} ${serverOptions}`,
     port: previewPort,
     timeout: 240_000,
   },

@@ -9,6 +9,8 @@ import { HoldingStore } from '@fineweight/core/portfolio/sync/holdingStore';
 import { createPreferences } from '@fineweight/core/settings/preferences';
 import { createTestPrices } from '@fineweight/core/test/fixtures';
 import { createMemoryStorage } from '@fineweight/core/test/memoryStorage';
+import { createDeviceMediaStore } from '../dev/standIns/deviceMediaStore';
+import { createFakePush } from '../dev/standIns/fakePush';
 import { SAMPLE_LINKS } from '../dev/standIns/sampleLinks';
 import { SessionContext } from '../src/features/auth/session';
 import { marketPricesAtom } from '../src/features/markets/marketPrices';
@@ -18,6 +20,7 @@ import { providedServicesAtom } from '../src/services/services';
 import { signedInUidAtom } from '../src/services/state/storedAtom';
 import { PromptHost } from '../src/ui/prompts';
 import { ToastHost } from '../src/ui/toast';
+import { createMemoryFileSystem } from './memoryFileSystem';
 
 export const TEST_UID = 'test-uid';
 
@@ -60,6 +63,9 @@ export async function renderScreen(
     storage,
     backend: { functionsUrl: 'https://functions.test' },
     datePicker: { presentation: 'inline', Picker: () => null },
+    push: createFakePush(),
+    fileSystem: createMemoryFileSystem(),
+    mediaStore: createDeviceMediaStore(),
     links: SAMPLE_LINKS,
     ...services,
   });
@@ -73,7 +79,11 @@ export async function renderScreen(
     <Provider store={store}>
       <GestureHandlerRootView>
         <QueryClientProvider
-          client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, retry: false } } })}
+          client={
+            new QueryClient({
+              defaultOptions: { queries: { gcTime: Infinity, retry: false }, mutations: { gcTime: Infinity } },
+            })
+          }
         >
           <SessionContext value={createTestSession(user, currency)}>
             <HoldingStoreContext value={holdingStore}>

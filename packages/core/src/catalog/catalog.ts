@@ -4,7 +4,7 @@ import type { MetalContent } from '../common/weight';
 import { Decimal } from '../common/decimal';
 import { getSearchWords, matchesWordPrefixes } from '../common/searchText';
 import { convertToOzt, getFineOzt } from '../common/weight';
-import products from './products.json';
+import products from './products.json' with { type: 'json' };
 
 export interface CatalogProduct {
   id: string;

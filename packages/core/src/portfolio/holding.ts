@@ -45,6 +45,12 @@ export interface Holding extends HoldingFields {
 export interface HoldingRecord extends Holding {
   /** A tombstone keeps its fields, so that a newer edit from another device can restore it. */
   isDeleted: boolean;
+  /** Marks the tombstone of a holding that was sold whole. Only undoing the sale restores it. */
+  isSoldOut?: boolean;
+  /** The import that created the holding. Null once that import is undone. */
+  importId?: string | null;
+  /** Identifies the source row, so that it is imported once. Null once an undo has removed the holding. */
+  importKey?: string | null;
   /** The time of the last edit of each field. A field without an entry dates from `createdAt`. */
   fieldUpdatedAt: Partial<Record<HoldingFieldName, EpochMs>>;
   /** Increases with every write to any of the user's holdings. It is the sync cursor. */

@@ -54,7 +54,7 @@ export function mergeHoldingFields(
   updatedAt: EpochMs,
 ): MutationOutcome {
   // An edit older than the deletion is merged into the tombstone, in case a newer edit restores the holding.
-  const isDeleted = record.isDeleted && updatedAt < record.updatedAt;
+  const isDeleted = record.isDeleted && (record.isSoldOut === true || updatedAt < record.updatedAt);
   const editedNames = HOLDING_FIELD_NAMES.filter((name) => fields[name] !== undefined);
   const newestNames = editedNames.filter((name) => updatedAt >= (record.fieldUpdatedAt[name] ?? record.createdAt));
   const status = newestNames.length === editedNames.length && !isDeleted ? 'applied' : 'superseded';

@@ -1,6 +1,6 @@
 import type { Currency } from '../common/currency';
 import type { Metal } from '../common/metal';
-import type { WeightUnit } from '../common/weight';
+import type { MetalContent, WeightUnit } from '../common/weight';
 import type { HoldingFields } from './holding';
 
 import { z } from 'zod';
@@ -32,7 +32,7 @@ function sumCosts(holdings: readonly HoldingFields[]): MetalTotals['costs'] {
 }
 
 /** Adds gross weights as integers, then applies the fine weight formula once for each unit and purity. */
-function sumFineOzt(holdings: readonly HoldingFields[]): Decimal {
+export function sumFineOzt(holdings: readonly MetalContent[]): Decimal {
   const groups = new Map<string, { weightUnit: WeightUnit; purity: string; scaledWeight: bigint }>();
   for (const { quantity, unitWeight, weightUnit, purity } of holdings) {
     const scaledWeight = toScaledInteger(unitWeight) * BigInt(quantity);

@@ -11,9 +11,9 @@ import { getSampleId } from './sampleId';
 type SampleHolding = [productId: string, quantity: number, totalCost: string, ageDays: number, Partial<HoldingFields>?];
 
 const SAMPLE_HOLDINGS: SampleHolding[] = [
-  ['gold-eagle-1oz', 4, '12840', 20, { year: 2021, notes: 'In capsules, second tray of the safe.' }],
-  ['silver-bar-1kg', 3, '5054.20', 95],
-  ['platinum-maple-1oz', 2, '3538', 180, { year: 2023 }],
+  ['gold-eagle-1oz', 4, '12840', 370, { year: 2021, notes: 'In capsules, second tray of the safe.' }],
+  ['silver-bar-1kg', 3, '5054.20', 374],
+  ['platinum-maple-1oz', 2, '3538', 377, { year: 2023 }],
   ['morgan-dollar', 40, '1750', 380, { year: 1921 }],
   ['sovereign', 12, '8392', 420],
   ['palladium-bar-1oz', 1, '1514', 500],

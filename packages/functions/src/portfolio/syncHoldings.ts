@@ -10,6 +10,7 @@ import { applyMutationBatch } from '@fineweight/core/portfolio/mutationBatch';
 import { readActiveUser } from '../common/activeUser';
 import { defineSignedInCallable } from '../common/callable';
 import { firestore, getReference, readDocuments } from '../common/firebase';
+import { attachHoldingPhotos } from '../photos/attachHoldingPhotos';
 import { readHoldings, writeHoldings } from './writeHoldings';
 
 const RECEIPT_RETENTION_MS = 90 * DAY_MS;
@@ -22,8 +23,9 @@ function getReceiptPath(uid: string, mutationId: string): DocumentPath<MutationR
   return `users/${uid}/holdingMutations/${mutationId}`;
 }
 
-export const syncHoldings = defineSignedInCallable(syncHoldingsContract, ({ uid }, { mutations }) =>
-  firestore.runTransaction(async (transaction) => {
+export const syncHoldings = defineSignedInCallable(syncHoldingsContract, async ({ uid }, request) => {
+  const mutations = await attachHoldingPhotos(uid, request.mutations);
+  return firestore.runTransaction(async (transaction) => {
     const user = await readActiveUser(uid, transaction);
     const [records, receipts] = await Promise.all([
       readHoldings(
@@ -52,5 +54,5 @@ export const syncHoldings = defineSignedInCallable(syncHoldingsContract, ({ uid 
     }
     for (const record of writeHoldings(transaction, user, records, changedRecords)) records.set(record.id, record);
     return { results, records: [...records.values()] };
-  }),
-);
+  });
+});

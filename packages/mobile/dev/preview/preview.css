@@ -47,3 +47,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -45,7 +45,8 @@ export function List<Item extends { id: string }>({
 }
 
 export interface PagedListProps<Item> extends Omit<ListProps<Item>, 'items' | 'onRefresh'> {
-  pages: PagedItems<Item>;
+  /** A live list has no `refresh`, and so no pull to refresh. */
+  pages: Omit<PagedItems<Item>, 'refresh'> & Partial<Pick<PagedItems<Item>, 'refresh'>>;
 }
 
 /** A `List` that loads the next page as it scrolls. */

@@ -73,6 +73,12 @@ export class HoldingStore {
     return this.writeMutex.runExclusive(() => this.loadMirror());
   }
 
+  /** Returns every mirrored record, tombstones included, without the queued mutations. */
+  async readRecords(): Promise<HoldingRecord[]> {
+    await this.loadHoldings();
+    return [...this.records.values()];
+  }
+
   /** Waits for the write in progress and discards later ones, so that the storage can be cleared. */
   close(): Promise<void> {
     return this.writeMutex.runExclusive(() => {

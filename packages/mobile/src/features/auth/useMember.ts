@@ -22,3 +22,9 @@ export function useMember(uid: string | null): RemoteData<Member | null> {
     data: uid && profile.data && reputation.data ? { uid, ...profile.data, ...reputation.data } : null,
   };
 }
+
+/** The name to display. It is empty while the user loads. */
+export function getMemberName(member: RemoteData<Member | null>): string {
+  if (member.status === 'ready') return member.data?.displayName ?? DELETED_USER_NAME;
+  return member.status === 'error' ? 'Member' : '';
+}

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { valueHolding } from '@fineweight/core/portfolio/valuation';
 import { formatExactNumber, formatFineOzt, formatNumber, formatSignedPercent } from '../../ui/formatNumber';
 import { Icon } from '../../ui/Icon';
-import { MetalArt } from '../../ui/MetalArt';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -15,6 +14,7 @@ import { getChangeColor } from '../../ui/tone';
 import { Touchable } from '../../ui/Touchable';
 import { useCurrency } from '../auth/session';
 import { useMarketPrices } from '../markets/marketPrices';
+import { ItemThumbnail } from '../photos/ItemThumbnail';
 import { useBalanceFormat } from './balances';
 
 const REJECTION_LABELS = { limitReached: 'Not synced: over your limit', invalid: 'Not synced: needs a fix' };
@@ -33,7 +33,7 @@ export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
 
   return (
     <Touchable onPress={() => onPress(id)} style={[styles.row, { borderColor: colors.border }]}>
-      <MetalArt metal={metal} form={form} />
+      <ItemThumbnail url={holding.photoUrls[0]} metal={metal} form={form} />
       <Column fill>
         <Row gap="sm">
           <Text variant="bodyMedium" numberOfLines={1} style={styles.leftText}>

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../services/connectivity/isOnline';
 import { useServices } from '../../services/services';
 import { showToast } from '../../ui/toast';
 import { useSession } from '../auth/session';
+import { useUploadHoldingPhotos } from '../photos/useUploadHoldingPhotos';
 import { useHoldingSnapshot, useHoldingStore } from './holdingStoreContext';
 
 function announceSuperseded({ name, isDeleted }: HoldingRecord): void {
@@ -59,12 +60,18 @@ function useQueueUpload(): void {
   const { queue } = useHoldingSnapshot();
   const isOnline = useIsOnline();
   const syncHoldings = useCallable(syncHoldingsContract);
+  const uploadHoldingPhotos = useUploadHoldingPhotos();
   const { retryCount, scheduleRetry, resetDelay } = useRetryTimer();
 
   useEffect(() => {
     if (!isOnline) return;
-    store.pushMutations((mutations) => syncHoldings({ mutations }), announceSuperseded).then(resetDelay, scheduleRetry);
-  }, [isOnline, queue, resetDelay, retryCount, scheduleRetry, store, syncHoldings]);
+    store
+      .pushMutations(
+        async (mutations) => syncHoldings({ mutations: await uploadHoldingPhotos(mutations) }),
+        announceSuperseded,
+      )
+      .then(resetDelay, scheduleRetry);
+  }, [isOnline, queue, resetDelay, retryCount, scheduleRetry, store, syncHoldings, uploadHoldingPhotos]);
 }
 
 /** Resends the holdings that were over the limit when an upgrade or a deletion makes room. */

@@ -70,8 +70,9 @@ export const signedInUidAtom: StoredAtom<string | null> = createStoredAtom({
 
 /** Removes everything that this device stores for one user. */
 export const clearUserDataAtom = atom(null, async (get, set, uid: string) => {
-  const { storage } = get(servicesAtom);
+  const { storage, fileSystem } = get(servicesAtom);
   const isUserKey = (key: string): boolean => key.startsWith(getUserKeyPrefix(uid));
   set(storedTextsAtom, (texts) => Object.fromEntries(Object.entries(texts).filter(([key]) => !isUserKey(key))));
   await storage.removeMany((await storage.getAllKeys()).filter(isUserKey));
+  await fileSystem.removePath(getUserKeyPrefix(uid));
 });

@@ -16,6 +16,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../../ui/Skeleton';
 import { Column } from '../../../ui/Stack';
 import { RADIUS } from '../../../ui/theme';
+import { RealizedGainRow } from '../../sales/RealizedGainRow';
 import { areBalancesHiddenAtom } from '../balances';
 import { HoldingRow } from '../HoldingRow';
 import { MeltHeadline } from '../MeltHeadline';
@@ -28,6 +29,9 @@ export interface DashboardViewProps {
   queue: QueueEntry[];
   /** True until this device has downloaded the account's holdings once. */
   isDownloading: boolean;
+  /** The value history chart. */
+  chart: ReactNode;
+  onImport: () => void;
   onAddHolding: () => void;
   onOpenHolding: (holdingId: string) => void;
   onOpenHoldings: () => void;
@@ -50,6 +54,8 @@ export function DashboardView({
   summary,
   queue,
   isDownloading,
+  chart,
+  onImport,
   onAddHolding,
   onOpenHolding,
   onOpenHoldings,
@@ -70,6 +76,8 @@ export function DashboardView({
           message="Add a coin or a bar and follow its value at today's spot price. Only you can see it."
         >
           <Button label="Add your first holding" onPress={onAddHolding} />
+          <Button label="Import a spreadsheet" variant="secondary" onPress={onImport} />
+          <RealizedGainRow />
         </EmptyState>
       </Screen>
     );
@@ -87,9 +95,15 @@ export function DashboardView({
   );
   return (
     <Screen {...frame} actions={actions} banner={<SyncBanner queue={queue} />}>
-      <Column inset gap="lg">
-        <MeltHeadline valuation={valuation} />
-        <AllocationCard valuation={valuation} />
+      <Column gap="md">
+        <Column inset>
+          <MeltHeadline valuation={valuation} />
+        </Column>
+        {chart}
+        <Column inset gap="md">
+          <AllocationCard valuation={valuation} />
+          <RealizedGainRow unrealizedGain={valuation.gain} />
+        </Column>
       </Column>
       <SectionHeader title="Recently added" action={{ label: 'All holdings', onPress: onOpenHoldings }} />
       {summary.recentHoldings.map((holding) => (

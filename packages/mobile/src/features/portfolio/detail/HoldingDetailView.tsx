@@ -1,5 +1,6 @@
 import type { LocalHolding } from '@fineweight/core/portfolio/sync/mutationQueue';
 import type { ReactNode } from 'react';
+import type { HoldingActionsProps } from './HoldingActions';
 
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { METAL_LABELS, PRODUCT_FORM_LABELS } from '@fineweight/core/common/metal';
 import { getSpotPerOzt } from '@fineweight/core/markets/prices';
 import { valueHolding } from '@fineweight/core/portfolio/valuation';
+import { useIsOnline } from '../../../services/connectivity/isOnline';
 import { Button, IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { FactStrip, FactTable } from '../../../ui/Facts';
@@ -21,8 +23,10 @@ import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useCurrency } from '../../auth/session';
 import { useMarketPrices } from '../../markets/marketPrices';
+import { PhotoCarousel } from '../../photos/PhotoCarousel';
 import { useBalanceFormat } from '../balances';
 import { MeltHeadline } from '../MeltHeadline';
+import { HoldingActions } from './HoldingActions';
 
 const SYNC_NOTICES = {
   pending: { tone: 'neutral', icon: CloudUpload, message: "Saved on this phone. It syncs when you're online." },
@@ -38,26 +42,39 @@ const SYNC_NOTICES = {
   },
 } as const;
 
-export interface HoldingDetailViewProps {
+export interface HoldingDetailViewProps extends HoldingActionsProps {
   holding: LocalHolding;
+  favoriteButton: ReactNode;
   onEdit: () => void;
   onDelete: () => Promise<void>;
 }
 
-export function HoldingDetailView({ holding, onEdit, onDelete }: HoldingDetailViewProps): ReactNode {
+export function HoldingDetailView({
+  holding,
+  favoriteButton,
+  onEdit,
+  onDelete,
+  ...actions
+}: HoldingDetailViewProps): ReactNode {
   const currency = useCurrency();
   const prices = useMarketPrices();
   const { maskText, formatWeight } = useBalanceFormat();
   const valuation = valueHolding(holding, currency, prices);
   const { name, metal, form, year, mint, quantity, purchasedAt, notes, syncState } = holding;
+  const isSending = useIsOnline() && syncState === 'pending';
 
   return (
     <Screen
       title="Holding"
-      actions={<IconButton label="Delete holding" icon={Trash} onPress={onDelete} />}
+      actions={
+        <>
+          {favoriteButton}
+          <IconButton label="Delete holding" icon={Trash} onPress={onDelete} />
+        </>
+      }
       footer={<Button fill label="Edit" icon={Pencil} onPress={onEdit} />}
     >
-      {syncState && <Notice {...SYNC_NOTICES[syncState]} />}
+      {syncState && !isSending && <Notice {...SYNC_NOTICES[syncState]} />}
       <Row gap="lg">
         <MetalArt metal={metal} form={form} size={64} />
         <Column fill>
@@ -77,6 +94,7 @@ export function HoldingDetailView({ holding, onEdit, onDelete }: HoldingDetailVi
           { label: 'Spot per ozt', value: formatMoney(getSpotPerOzt(metal, currency, prices), currency) },
         ]}
       />
+      <PhotoCarousel urls={holding.photoUrls} />
       <FactTable
         facts={[
           { label: 'Quantity', value: maskText(formatNumber(quantity)) },
@@ -95,6 +113,7 @@ export function HoldingDetailView({ holding, onEdit, onDelete }: HoldingDetailVi
           <Text selectable>{notes}</Text>
         </Card>
       ) : null}
+      <HoldingActions {...actions} />
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { createId } from '@fineweight/core/common/id';
 import { getChangedFields } from '@fineweight/core/portfolio/holdingMutation';
 import { useAppNavigation } from '../../../ui/navigation';
 import { showToast } from '../../../ui/toast';
+import { usePlanLimits } from '../../membership/usePlan';
+import { useRequirePremium } from '../../membership/useRequirePremium';
 import { useHolding, useHoldingStore } from '../holdingStoreContext';
 import { MissingHoldingView } from '../MissingHoldingView';
 import { HoldingFormView } from './HoldingFormView';
@@ -16,8 +18,12 @@ function NewHoldingForm({ initialFields }: { initialFields: Partial<HoldingField
   const navigation = useAppNavigation();
   const store = useHoldingStore();
   const [holdingId] = useState(createId);
+  const limits = usePlanLimits();
+  const requirePremium = useRequirePremium();
 
   async function createHolding(fields: HoldingFields): Promise<void> {
+    const isAtLimit = store.getSnapshot().summary.holdingCount >= limits.holdings;
+    if (isAtLimit && !(await requirePremium('holdings'))) return;
     await store.createHolding(holdingId, fields);
     showToast('Added to your stack');
     navigation.goBack();

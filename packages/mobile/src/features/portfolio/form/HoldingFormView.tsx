@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { toCalendarDate } from '@fineweight/core/common/calendarDate';
 import { CURRENCIES } from '@fineweight/core/common/currency';
+import { MAX_HOLDING_PHOTOS } from '@fineweight/core/portfolio/holding';
 import { createHoldingFormSchema, toHoldingFormValues } from '@fineweight/core/portfolio/holdingForm';
 import { Button } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/form/Field';
@@ -20,6 +21,7 @@ import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stack';
 import { useNow } from '../../../ui/useNow';
 import { useCurrency } from '../../auth/session';
+import { FormPhotoField } from '../../photos/FormPhotoField';
 import { CatalogNameField } from './CatalogNameField';
 import { HoldingPreview } from './HoldingPreview';
 import { MetalContentFields } from './MetalContentFields';
@@ -68,6 +70,7 @@ export function HoldingFormView({ title, initialFields, onSave }: HoldingFormVie
           <FormTextField fill name="year" label="Year" inputMode="numeric" maxLength={4} />
           <FormTextField fill name="mint" label="Mint" autoCapitalize="words" />
         </FieldRow>
+        <FormPhotoField name="photoUrls" label="Photos" maxCount={MAX_HOLDING_PHOTOS} />
         <FormTextField name="notes" label="Notes" placeholder="Only you can see these" multiline />
       </Screen>
     </FormProvider>

@@ -2,6 +2,7 @@ import type { HoldingFilter, HoldingSort } from '@fineweight/core/portfolio/hold
 import type { LocalHolding, QueueEntry } from '@fineweight/core/portfolio/sync/mutationQueue';
 import type { ReactNode } from 'react';
 
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -45,6 +46,7 @@ export interface HoldingsViewProps {
   holdings: LocalHolding[] | null;
   queue: QueueEntry[];
   holdingLimit: number;
+  onImport: () => void;
   onAddHolding: () => void;
   onOpenHolding: (holdingId: string) => void;
 }
@@ -53,6 +55,7 @@ export function HoldingsView({
   holdings,
   queue,
   holdingLimit,
+  onImport,
   onAddHolding,
   onOpenHolding,
 }: HoldingsViewProps): ReactNode {
@@ -82,6 +85,7 @@ export function HoldingsView({
         icon={isSearchOpen ? SearchX : Search}
         onPress={toggleSearch}
       />
+      <IconButton label="Import a spreadsheet" icon={FileUp} onPress={onImport} />
       <IconButton label="Add holding" icon={Plus} onPress={onAddHolding} />
     </>
   );
