@@ -9,13 +9,16 @@ import { notifyOwnerOfAction } from './moderationNotifications';
 
 export type ActionDetails = Omit<ModerationAction, 'id' | 'adminId' | 'createdAt'>;
 
-/** Hides the listings of a suspended seller, and restores them once the seller is active. */
-async function syncListingsWithSuspension(sellerId: string): Promise<void> {
-  const seller = await readDocument(getUserPath(sellerId));
-  await updateOpenListings(sellerId, (transaction, listing) => {
-    if (seller?.status === 'suspended') hideListing(transaction, listing, 'suspension');
-    if (seller?.status === 'active' && listing.statusReason === 'suspension') restoreListing(transaction, listing);
-  });
+/** Keeps a suspended owner's listings hidden, including one that a dismissal has just restored, until it is lifted. */
+async function syncListingsWithSuspension({ type, ownerId }: ModerationAction): Promise<void> {
+  const owner = await readDocument(getUserPath(ownerId));
+  if (owner?.status === 'suspended') {
+    await updateOpenListings(ownerId, (transaction, listing) => hideListing(transaction, listing, 'suspension'));
+  } else if (type === 'liftSuspension') {
+    await updateOpenListings(ownerId, (transaction, listing) => {
+      if (listing.statusReason === 'suspension') restoreListing(transaction, listing);
+    });
+  }
 }
 
 /**
@@ -35,7 +38,7 @@ export async function runModerationAction(
     transaction.create(getReference(path), newAction);
     return newAction;
   });
-  await syncListingsWithSuspension(action.ownerId);
+  await syncListingsWithSuspension(action);
   await notifyOwnerOfAction(action);
   return null;
 }

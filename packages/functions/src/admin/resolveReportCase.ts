@@ -21,7 +21,8 @@ export const resolveReportCase = defineAdminCallable(
         throw new AppError('invalidRequest', 'The resolution of a user case must be dismiss or suspend.');
       }
 
-      const reports = await runQuery(createOpenReportsQuery(caseId), transaction);
+      // Every new report also writes the case, which this transaction has read, so the query needs no lock.
+      const reports = await runQuery(createOpenReportsQuery(caseId));
       const reportedTarget = await readReportedTarget(transaction, target);
       const owner = await readDocument(getUserPath(ownerId), transaction);
       const reason = getRankedReasons(reportCase)[0]?.reason ?? 'other';

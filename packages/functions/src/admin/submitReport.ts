@@ -23,7 +23,7 @@ import { readReportedTarget } from './reportedTarget';
 export const REPORT_RATE_LIMIT: RateLimit = { name: 'submitReport', maxCount: 20, windowMs: HOUR_MS };
 
 /** Adds the report to its target's case and returns the case. A repeat of an open report changes nothing. */
-async function recordReport(
+export async function recordReport(
   transaction: Transaction,
   reporterId: string,
   target: ReportTarget,

@@ -9,8 +9,8 @@ import { useCallable } from '../../services/backend/useCallable';
 import { useFetchedDocument } from '../../services/backend/useFetchedData';
 import { showErrorToast } from '../../ui/toast';
 import { useSession } from '../auth/session';
-import { useRequirePremium } from '../membership/useRequirePremium';
 import { updateCachedPost } from './postCache';
+import { useRequirePosting } from './useRequirePosting';
 
 export interface LikeState {
   isLiked: boolean;
@@ -22,7 +22,7 @@ export interface LikeState {
 export function useLike({ id: postId, likeCount }: Post): LikeState {
   const { uid } = useSession();
   const queryClient = useQueryClient();
-  const requirePremium = useRequirePremium();
+  const requirePosting = useRequirePosting();
   const setLike = useCallable(setLikeContract);
   const likePath = getLikePath(postId, uid);
 
@@ -52,7 +52,7 @@ export function useLike({ id: postId, likeCount }: Post): LikeState {
     isLiked,
     likeCount: likeCount + Number(isLiked) - Number(isLikeConfirmed),
     async toggleLike() {
-      if (isLiked || (await requirePremium('communityPosting'))) mutate(!isLiked);
+      if (isLiked || (await requirePosting())) mutate(!isLiked);
     },
   };
 }

@@ -7,11 +7,11 @@ import { createCommentsQuery } from '@fineweight/core/community/queries';
 import { getReadyData, mapRemoteData } from '../../../services/backend/remoteData';
 import { useRefetch } from '../../../services/backend/useFetchedData';
 import { useAppNavigation } from '../../../ui/navigation';
-import { useRequirePremium } from '../../membership/useRequirePremium';
 import { useBlockedUids } from '../../messages/blockedMembers';
 import { UnavailablePostView } from '../UnavailablePostView';
 import { useCommentActions } from '../useCommentActions';
 import { usePost } from '../usePost';
+import { useRequirePosting } from '../useRequirePosting';
 import { useUnblockedPages } from '../useUnblockedPages';
 import { PostDetailView } from './PostDetailView';
 
@@ -19,7 +19,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
   const postId = post.id;
   const navigation = useAppNavigation();
   const refetch = useRefetch();
-  const requirePremium = useRequirePremium();
+  const requirePosting = useRequirePosting();
   const { saveComment, deleteComment } = useCommentActions(postId);
   const comments = mapRemoteData(useUnblockedPages(createCommentsQuery(postId)), (pages) => ({
     ...pages,
@@ -30,7 +30,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
   }));
 
   async function editComment({ id, body }: PostComment): Promise<void> {
-    if (!(await requirePremium('communityPosting'))) return;
+    if (!(await requirePosting())) return;
     navigation.navigate('CommentForm', { postId, commentId: id, initialBody: body });
   }
 
@@ -38,7 +38,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
     <PostDetailView
       post={post}
       comments={comments}
-      onUpgrade={() => requirePremium('communityPosting')}
+      onUpgrade={requirePosting}
       onPostDeleted={navigation.goBack}
       onSaveComment={saveComment}
       onEditComment={editComment}

@@ -13,22 +13,22 @@ import { getReadyData } from '../../../services/backend/remoteData';
 import { useCallable } from '../../../services/backend/useCallable';
 import { useRefetch } from '../../../services/backend/useFetchedData';
 import { useAppNavigation } from '../../../ui/navigation';
-import { useRequirePremium } from '../../membership/useRequirePremium';
 import { useUploadPhotos } from '../../photos/useUploadPhotos';
 import { useHolding } from '../../portfolio/holdingStoreContext';
 import { UnavailablePostView } from '../UnavailablePostView';
 import { usePost } from '../usePost';
+import { useRequirePosting } from '../useRequirePosting';
 import { PostFormView } from './PostFormView';
 
 function useSavePost(postId: string, onSaved: () => void): (fields: PostFields) => Promise<void> {
   const queryClient = useQueryClient();
   const refetch = useRefetch();
-  const requirePremium = useRequirePremium();
+  const requirePosting = useRequirePosting();
   const uploadPhotos = useUploadPhotos();
   const savePost = useCallable(savePostContract);
 
   return async (fields) => {
-    if (!(await requirePremium('communityPosting'))) return;
+    if (!(await requirePosting())) return;
     const post = await savePost({ ...fields, postId, photoUrls: await uploadPhotos(fields.photoUrls) });
     queryClient.setQueryData([getPostPath(postId)], post);
     refetch(POSTS_PATH);
