@@ -8,6 +8,7 @@ import { useCallable } from '../../../services/backend/useCallable';
 import { useLiveDocument } from '../../../services/backend/useLiveData';
 import { useAppNavigation } from '../../../ui/navigation';
 import { usePrompts } from '../../../ui/prompts';
+import { useCounterpart } from '../../messages/useCounterpart';
 import { DealerReviewView } from './DealerReviewView';
 import { useFinishReview } from './useFinishReview';
 
@@ -18,6 +19,7 @@ export function DealerReviewScreen({ route }: RouteProps<'DealerReview'>): React
   const approveDealer = useCallable(approveDealerContract);
   const finishReview = useFinishReview(dealerId);
   const application = useLiveDocument(getDealerApplicationPath(dealerId));
+  const applicant = useCounterpart(dealerId);
 
   async function approveApplication({ businessName, submissionId }: DealerApplication): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -41,6 +43,7 @@ export function DealerReviewScreen({ route }: RouteProps<'DealerReview'>): React
   return (
     <DealerReviewView
       application={application}
+      applicant={applicant}
       onOpenApplicant={() => navigation.navigate('MemberProfile', { uid: dealerId })}
       onApprove={approveApplication}
       onRefuse={openRefusalForm}

@@ -1,6 +1,7 @@
 import type { DealerApplication, DealerReview, DealerStatus } from '@fineweight/core/dealers/dealerApplication';
 import type { ReactNode } from 'react';
 import type { RemoteData } from '../../../services/backend/remoteData';
+import type { Counterpart } from '../../messages/useCounterpart';
 
 import BadgeX from 'lucide-react-native/icons/badge-x';
 
@@ -36,8 +37,8 @@ function ReviewNotice({ status, review }: { status: DealerStatus; review: Dealer
   );
 }
 
-function ApplicantCard({ uid, onPress }: { uid: string; onPress: () => void }): ReactNode {
-  const { name, avatarUrl } = useCounterpart(uid);
+function ApplicantCard({ applicant, onPress }: { applicant: Counterpart; onPress: () => void }): ReactNode {
+  const { name, avatarUrl } = applicant;
   return (
     <Card isFlush>
       <ListRow
@@ -53,6 +54,7 @@ function ApplicantCard({ uid, onPress }: { uid: string; onPress: () => void }): 
 
 export interface DealerReviewViewProps {
   application: RemoteData<DealerApplication | null>;
+  applicant: Counterpart;
   onOpenApplicant: () => void;
   onApprove: (application: DealerApplication) => Promise<void>;
   /** Rejects a pending application, or revokes a verified one. */
@@ -61,6 +63,7 @@ export interface DealerReviewViewProps {
 
 export function DealerReviewView({
   application,
+  applicant,
   onOpenApplicant,
   onApprove,
   onRefuse,
@@ -83,7 +86,7 @@ export function DealerReviewView({
     return (
       <>
         {data.review && <ReviewNotice status={data.status} review={data.review} />}
-        <ApplicantCard uid={data.id} onPress={onOpenApplicant} />
+        <ApplicantCard applicant={applicant} onPress={onOpenApplicant} />
         <ApplicationDetails application={data} />
       </>
     );

@@ -48,7 +48,7 @@ export function MessageList({ history, outbox, context, trailing, ref }: Message
         ) : (
           <PendingBubble
             message={item}
-            onRetry={() => outbox.retryMessage(item)}
+            onRetry={() => outbox.retryMessage(item.id)}
             onDiscard={() => outbox.discardMessage(item.id)}
           />
         )}

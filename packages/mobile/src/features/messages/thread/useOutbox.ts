@@ -19,7 +19,7 @@ export interface PendingMessage extends OutgoingMessage {
 export interface Outbox {
   pendingMessages: PendingMessage[];
   sendMessage: (input: MessageInput) => void;
-  retryMessage: (message: OutgoingMessage) => void;
+  retryMessage: (messageId: string) => void;
   discardMessage: (messageId: string) => void;
 }
 
@@ -70,6 +70,11 @@ export function useOutbox(
     enqueueDelivery(message);
   }
 
+  function retryMessage(messageId: string): void {
+    const message = outbox.find(({ id }) => id === messageId);
+    if (message) enqueueDelivery(message);
+  }
+
   const isUnreported = (message: OutgoingMessage): boolean => !storedMessages.some(({ id }) => id === message.id);
   if (!sentMessages.every(isUnreported)) setSentMessages(sentMessages.filter(isUnreported));
 
@@ -85,5 +90,5 @@ export function useOutbox(
     .filter(isUnreported)
     .map((message) => ({ ...message, status: getDeliveryStatus(message) }));
 
-  return { pendingMessages, sendMessage, retryMessage: enqueueDelivery, discardMessage };
+  return { pendingMessages, sendMessage, retryMessage, discardMessage };
 }
