@@ -1,5 +1,7 @@
+import sharp from 'sharp';
+
+import { renderProductJpeg } from '../../packages/functions/dev/seed/samplePhotos';
 import { TEST_LOGINS } from '../../packages/functions/dev/testLogins';
-import { createTestImage } from '../../packages/functions/test/images';
 import { fillThickEagle, openAiTool } from '../support/ai';
 import { expect, fillFields, getText, openTab, signIn, tapButton, test } from '../support/app';
 import { captureScreen } from '../support/capture';
@@ -29,7 +31,8 @@ test('identify', async ({ page }) => {
   await expect(getText(page, 'No results yet')).toBeVisible();
   await captureScreen(page, 'ai-history-empty');
   await tapButton(page, 'Back');
-  await addPhoto(page, await createTestImage().jpeg().toBuffer());
+  const picture = await renderProductJpeg({ metal: 'silver', form: 'coin', label: 'Sample coin' });
+  await addPhoto(page, await sharp(picture).resize(120).blur(1.5).toBuffer());
   await tapButton(page, 'Identify');
   await expect(getText(page, 'Unsure')).toBeVisible();
   await captureScreen(page, 'ai-identify-unsure');
@@ -38,6 +41,14 @@ test('identify', async ({ page }) => {
 test('price guide at the Premium limit', async ({ page }) => {
   await openAiTool(page, 'Price guide', { plan: 'premium', aiUsedThisMonth: 100 });
   await captureScreen(page, 'ai-price-limit');
+});
+
+test('price guide with an error', async ({ page }) => {
+  await openAiTool(page, 'Price guide');
+  await fillFields(page, { Description: 'zzz' });
+  await tapButton(page, 'Get a price range');
+  await expect(getText(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'ai-price-error');
 });
 
 test('counterfeit check', async ({ page, context }) => {

@@ -26,8 +26,9 @@ test("a holding's photos", async ({ page }) => {
   await tapButton(page, 'Save');
   await expect(page.locator('img[src$="rendition=full"]').first()).toBeAttached();
   await captureScreen(page, 'photos-carousel');
-  await tapButton(page, 'View photo 1 of 3');
+  await tapButton(page, 'View photo 2 of 3');
+  await expect(page.getByRole('img', { name: 'Photo 2' })).toBeInViewport();
   await captureScreen(page, 'photos-viewer');
-  await page.getByRole('img', { name: 'Photo 1' }).dblclick();
+  await page.getByRole('img', { name: 'Photo 2' }).dblclick();
   await captureScreen(page, 'photos-viewer-zoomed');
 });

@@ -6,18 +6,13 @@ export function createMemoryFileSystem() {
   return {
     files,
     getUri: async (path) => toUri(path),
-    async readFile(uri) {
+    async readBase64(uri) {
       if (!files.has(uri)) throw new Error(`File ${uri} does not exist.`);
       return files.get(uri).content;
     },
     async persistFile(sourceUri, path) {
       files.set(toUri(path), { content: files.get(sourceUri)?.content, modifiedAt: Date.now() });
       files.delete(sourceUri);
-    },
-    async writeCacheFile(fileName, content) {
-      const uri = `file:///cache/${fileName}`;
-      files.set(uri, { content, modifiedAt: Date.now() });
-      return uri;
     },
     listFiles: async (path) =>
       getUrisUnder(path).map((uri) => ({ path: uri.replace(toUri(''), ''), modifiedAt: files.get(uri).modifiedAt })),

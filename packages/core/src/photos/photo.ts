@@ -6,7 +6,7 @@ export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_UPLOADS_PER_DAY = 200;
 
 /** The long edge of each rendition in pixels. */
-export const RENDITION_EDGES: Record<Rendition, number> = { thumbnail: 480, full: 1600 };
+export const RENDITION_EDGES: Record<Rendition, number> = { thumbnail: 640, full: 1600 };
 
 /** The server's record of one photo. No client can read it. */
 export interface PhotoRecord {

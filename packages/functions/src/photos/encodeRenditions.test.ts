@@ -18,9 +18,9 @@ it.each(['full', 'thumbnail'])('removes all metadata from the %s rendition', asy
   expect([exif, xmp, iptc, icc].filter(Boolean)).toEqual([]);
 });
 
-it('makes a 480 px thumbnail', async () => {
+it('makes a 640 px thumbnail', async () => {
   const { thumbnail } = await encodeRenditions(await createGeotaggedJpeg());
-  expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 240, height: 480 });
+  expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 320, height: 640 });
 });
 
 it('lowers the quality until noise fits a document', async () => {

@@ -32,14 +32,12 @@ async function getPathsUnder(path: string): Promise<string[]> {
 
 export const browserFileSystem: FileSystem = {
   getUri: async (path) => (await readEntry(path)).dataUri,
-  readFile: async (uri, encoding) =>
-    encoding === 'utf8' ? (await fetch(uri)).text() : (await readAsDataUri(uri)).replace(/^[^,]*,/, ''),
+  readBase64: async (uri) => (await readAsDataUri(uri)).replace(/^[^,]*,/, ''),
   async persistFile(sourceUri, path) {
     const entry: StoredEntry = { dataUri: await readAsDataUri(sourceUri), modifiedAt: Date.now() };
     await storage.setItem(path, JSON.stringify(entry));
     URL.revokeObjectURL(sourceUri);
   },
-  writeCacheFile: async (fileName, text) => URL.createObjectURL(new File([text], fileName)),
   async listFiles(directoryPath) {
     const paths = await getPathsUnder(directoryPath);
     return Promise.all(paths.map(async (path) => ({ path, modifiedAt: (await readEntry(path)).modifiedAt })));

@@ -45,7 +45,7 @@ export interface IdentificationProps {
 
 /** The item that the model named, and how sure it is. */
 export function Identification({ result: { item, confidence }, unsureAdvice }: IdentificationProps): ReactNode {
-  const source = item.productId ? 'Matched to the catalog' : 'Figures are estimates';
+  const source = item.productId ? 'Catalog match' : 'Estimated figures';
   return (
     <>
       {isUnsure(confidence) && (

@@ -1,18 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 
 export interface ToolIntroProps {
+  art: ReactNode;
   title: string;
   tips: { icon: LucideIcon; text: string }[];
 }
 
-export function ToolIntro({ title, tips }: ToolIntroProps): ReactNode {
+export function ToolIntro({ art, title, tips }: ToolIntroProps): ReactNode {
   return (
     <Column gap="md">
+      <Card align="center" justify="center" style={styles.artPanel}>
+        {art}
+      </Card>
       <Text role="heading" variant="title">
         {title}
       </Text>
@@ -27,3 +35,5 @@ export function ToolIntro({ title, tips }: ToolIntroProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ artPanel: { marginBottom: SPACING.xs, minHeight: 168 } });

@@ -9,6 +9,7 @@ export interface ZoomAxis {
 /** Limits a translation so that the scaled photo always covers the viewport. */
 export function clampTranslation({ length, translation }: ZoomAxis, scale: number): number {
   'worklet';
+  if (scale <= 1) return 0;
   const maxTranslation = (length * (scale - 1)) / 2;
   return Math.min(maxTranslation, Math.max(-maxTranslation, translation));
 }

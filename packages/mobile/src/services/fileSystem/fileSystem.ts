@@ -11,15 +11,13 @@ export interface StoredFile {
  */
 export interface FileSystem {
   getUri(path: string): Promise<string>;
-  readFile(uri: string, encoding: 'utf8' | 'base64'): Promise<string>;
+  readBase64(uri: string): Promise<string>;
   /** Moves a file out of the cache, which the system can purge at any time. */
   persistFile(sourceUri: string, path: string): Promise<void>;
-  /** Writes UTF-8 text to the cache, for sharing, and returns its URI. */
-  writeCacheFile(fileName: string, text: string): Promise<string>;
   /** A directory that does not exist is empty. */
   listFiles(directoryPath: string): Promise<StoredFile[]>;
   /** Removes a file or a whole directory. A missing one is not an error. */
   removePath(path: string): Promise<void>;
-  /** Removes a file that a picker, the camera or `writeCacheFile` left in the cache. */
+  /** Removes a file that a picker or the camera left in the cache. */
   removeCacheFile(uri: string): Promise<void>;
 }

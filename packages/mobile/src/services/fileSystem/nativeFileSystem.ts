@@ -6,18 +6,14 @@ function getAbsolutePath(path: string): string {
   return `${Dirs.DocumentDir}/${path}`;
 }
 
-function toFileUri(absolutePath: string): string {
-  return `file://${encodeURI(absolutePath)}`;
-}
-
 async function removeIfExists(target: string): Promise<void> {
   if (await FileAccess.exists(target)) await FileAccess.unlink(target);
 }
 
 export const nativeFileSystem: FileSystem = {
-  getUri: async (path) => toFileUri(getAbsolutePath(path)),
+  getUri: async (path) => `file://${encodeURI(getAbsolutePath(path))}`,
 
-  readFile: (uri, encoding) => FileAccess.readFile(uri, encoding),
+  readBase64: (uri) => FileAccess.readFile(uri, 'base64'),
 
   async persistFile(sourceUri, path) {
     const targetPath = getAbsolutePath(path);
@@ -25,12 +21,6 @@ export const nativeFileSystem: FileSystem = {
     // On Android, mkdir rejects when the directory exists.
     if (!(await FileAccess.exists(directoryPath))) await FileAccess.mkdir(directoryPath);
     await FileAccess.mv(sourceUri, targetPath);
-  },
-
-  async writeCacheFile(fileName, text) {
-    const targetPath = `${Dirs.CacheDir}/${fileName}`;
-    await FileAccess.writeFile(targetPath, text, 'utf8');
-    return toFileUri(targetPath);
   },
 
   async listFiles(directoryPath) {
@@ -45,7 +35,8 @@ export const nativeFileSystem: FileSystem = {
   removePath: (path) => removeIfExists(getAbsolutePath(path)),
 
   async removeCacheFile(uri) {
-    // A content:// URI is the user's original, not the app's copy.
-    if (uri.startsWith('file://')) await removeIfExists(uri);
+    // A picker can return the user's original instead of a copy inside the app's container.
+    const containerPath = `${Util.dirname(Dirs.DocumentDir)}/`;
+    if (uri.startsWith('file://') && uri.includes(containerPath)) await removeIfExists(uri);
   },
 };

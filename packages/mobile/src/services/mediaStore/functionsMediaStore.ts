@@ -9,7 +9,7 @@ import { invokeCallable } from '../backend/invokeCallable';
 export function createFunctionsMediaStore(backend: Backend, fileSystem: FileSystem): MediaStore {
   return {
     async uploadFile({ id, uri }) {
-      const base64 = await fileSystem.readFile(uri, 'base64').catch((cause: unknown) => {
+      const base64 = await fileSystem.readBase64(uri).catch((cause: unknown) => {
         throw new AppError('photoUnavailable', `File ${uri} cannot be read.`, { cause });
       });
       return (await invokeCallable(backend, uploadPhotoContract, { uploadId: id, base64 })).url;

@@ -46,7 +46,7 @@ export function CounterfeitView({ blocker, onCheckMeasurements, onCheckWithPhoto
         variant={canCheckPhotos ? 'secondary' : 'primary'}
         onPress={form.handleSubmit(onCheckMeasurements)}
       />
-      {canCheckPhotos && <Button fill label={submitError ? 'Retry' : 'Check with photos'} onPress={submit} />}
+      {canCheckPhotos && <Button fill label={submitError ? 'Retry' : 'Check with AI'} onPress={submit} />}
     </>
   );
   return (

@@ -60,7 +60,7 @@ export function MeasurementFields(): ReactNode {
         name="waterWeightGrams"
         label="Weight in water (g)"
         inputMode="decimal"
-        placeholder={metal === 'silver' ? 'Recommended: size alone misses copper' : 'Optional'}
+        placeholder={metal === 'silver' ? 'Recommended for silver' : 'Optional'}
         hint={WATER_INSTRUCTIONS}
       />
     </>

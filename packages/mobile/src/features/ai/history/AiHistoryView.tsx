@@ -57,7 +57,7 @@ export interface AiHistoryViewProps {
 export function AiHistoryView({ history }: AiHistoryViewProps): ReactNode {
   const navigation = useAppNavigation();
   const empty = (
-    <EmptyState icon={History} title="No results yet" message="Every answer from the AI tools is kept here for you.">
+    <EmptyState icon={History} title="No results yet" message="Answers from the AI tools are kept here.">
       <Button label="Identify a piece" onPress={() => navigation.popTo('AiIdentify')} />
     </EmptyState>
   );

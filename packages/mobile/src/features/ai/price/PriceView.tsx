@@ -10,6 +10,7 @@ import { itemDescriptionSchema } from '@fineweight/core/ai/contracts';
 import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/form/FormFields';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
+import { MetalCluster } from '../../../ui/MetalCluster';
 import { AiToolFrame } from '../AiToolFrame';
 import { ToolIntro } from '../ToolIntro';
 
@@ -36,7 +37,7 @@ export function PriceView({ blocker, onSubmit }: PriceViewProps): ReactNode {
   return (
     <FormProvider {...form}>
       <AiToolFrame tool="price" blocker={blocker} submitError={submitError} footer={footer}>
-        <ToolIntro title="What's a fair price?" tips={TIPS} />
+        <ToolIntro art={<MetalCluster />} title="What's a fair price?" tips={TIPS} />
         <FormTextField
           multiline
           name="description"
