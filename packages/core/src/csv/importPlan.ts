@@ -1,9 +1,11 @@
 import type { HoldingFields, HoldingRecord } from '../portfolio/holding';
+import type { ColumnField } from './columns';
 import type { ImportRow } from './contracts';
 import type { ImportPreview, PreviewRow, RowError } from './importPreview';
 import type { Sheet, SheetRow } from './sheet';
 import type { OnProgress } from './slices';
 
+import { COST_FIELDS, WEIGHT_FIELDS } from './columns';
 import { MAX_IMPORT_KEY_LENGTH } from './contracts';
 import { forEachInSlices } from './slices';
 
@@ -22,18 +24,22 @@ export interface ImportPlan extends Pick<ImportPreview, 'questions'> {
   duplicateCount: number;
 }
 
+/** The detected columns in a fixed order, or every column when those do not describe a whole purchase. */
+function getKeyColumns({ detectedMapping, headerCells }: Sheet): number[] {
+  const isDetected = (field: ColumnField): boolean => detectedMapping[field] !== undefined;
+  const isComplete =
+    isDetected('name') && isDetected('quantity') && WEIGHT_FIELDS.some(isDetected) && COST_FIELDS.some(isDetected);
+  if (!isComplete) return [...headerCells.keys()];
+  const keyEntries = Object.entries(detectedMapping).filter(([field]) => field !== 'notes' && field !== 'disposition');
+  return keyEntries.sort().map(([, columnIndex]) => columnIndex);
+}
+
 /**
  * Returns each row's key by row number: its text in the detected columns, and a count that tells identical rows
  * apart. The user's answers and corrections do not affect it, and neither do notes or a column of current values.
  */
 async function getImportKeys(sheet: Sheet, onProgress?: OnProgress): Promise<Map<number, string>> {
-  const { notes: _notes, disposition: _disposition, ...keyMapping } = sheet.detectedMapping;
-  const hasDetectedProduct = keyMapping.name !== undefined && keyMapping.unitWeight !== undefined;
-  const columnIndexes = hasDetectedProduct
-    ? Object.entries(keyMapping)
-        .sort()
-        .map(([, columnIndex]) => columnIndex)
-    : [...sheet.headerCells.keys()];
+  const columnIndexes = getKeyColumns(sheet);
 
   const occurrenceCounts = new Map<string, number>();
   const importKeys = new Map<number, string>();

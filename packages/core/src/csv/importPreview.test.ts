@@ -91,6 +91,11 @@ describe('rows', () => {
     expect(rowErrors).toEqual([{ rowNumber: 2, message: 'No cost.' }]);
   });
 
+  it.each(['TOTAL', 'Grand total:', 'Gold subtotal'])('ignores a row labelled %s', async (name) => {
+    const { holdings, rowErrors } = await previewRows([{ Name: name, Metal: '', Purity: '' }]);
+    expect([...holdings, ...rowErrors]).toEqual([]);
+  });
+
   it('asks nothing about a row that is rejected anyway', async () => {
     const { questions } = await previewRows([{ Weight: '10', Purity: '40%' }]);
     expect(questions).toEqual([]);

@@ -12,7 +12,7 @@ const PLACEHOLDERS = new Set(
 );
 
 const TOTALS_PATTERN =
-  /^(grand |sub[ -]?|gold |silver |platinum |palladium )?(totals?|sum|summe|gesamt|gesamtsumme)( (gold|silver|platinum|palladium|cost|value|stack|\(.*\)))?:?$/i;
+  /^(grand |gold |silver |platinum |palladium )?((sub[ -]?)?totals?|sum|summe|gesamt|gesamtsumme)( (gold|silver|platinum|palladium|cost|value|stack|\(.*\)))?:?$/i;
 
 function getText(cells: string[], columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '').trim();

@@ -53,7 +53,8 @@ export function parseMoney(text: string): MoneyCell | null {
   const amount = parseNumber(match[2] ?? '');
   if (!amount) return null;
   const affix = `${match[1]}${match[3]}`;
-  if (!affix) return { amount, isNegative: false, currencyMark: null, isPerPiece: false };
+  const bareMark = MARKS_BY_SPELLING.get(affix.trim()) ?? null;
+  if (!affix || bareMark) return { amount, isNegative: false, currencyMark: bareMark, isPerPiece: false };
 
   const markText = affix.replace(PER_PIECE_PATTERN, '').replace(/[-−–+()\s]/g, '');
   const currencyMark = markText ? parseCurrencyMark(markText) : null;

@@ -17,25 +17,31 @@ export interface WeightCell {
 }
 
 /** An ounce of precious metal is a troy ounce. */
-const UNIT_PATTERNS: [SheetUnit, RegExp][] = [
-  ['ozt', /^(t|tr|troy)?(ozs?|ounces?|unzen?|onces?)(t|tr|troy)?$/],
-  ['g', /^(g|gms?|grams?|grammes?|gramm)$/],
-  ['kg', /^(kgs?|kilos?|kilograms?|kilogramm(es?)?)$/],
-  ['mg', /^(mg|milligrams?)$/],
-  ['grain', /^(gn|grains?)$/],
-  ['dwt', /^(dwt|pennyweights?)$/],
-  ['tola', /^tolas?$/],
-  ['lb', /^lbs?$/],
-  ['gr', /^grs?$/],
-];
+const UNIT_SPELLINGS: Record<SheetUnit, string> = {
+  ozt: 'ozt oz ozs toz troz oztr oztroy troyoz troyounce troyounces ounce ounces unze unzen once onces',
+  g: 'g gm gms gram grams gramm gramme grammes',
+  kg: 'kg kgs kilo kilos kilogram kilograms kilogramm kilogramme kilogrammes',
+  mg: 'mg milligram milligrams',
+  grain: 'gn grain grains',
+  dwt: 'dwt pennyweight pennyweights',
+  tola: 'tola tolas',
+  lb: 'lb lbs',
+  gr: 'gr grs',
+};
+
+const UNITS_BY_SPELLING = new Map(
+  Object.entries(UNIT_SPELLINGS).flatMap(([unit, spellings]) =>
+    spellings.split(' ').map((spelling) => [spelling, unit as SheetUnit] as const),
+  ),
+);
 
 const WEIGHT_PATTERN = /^([\d.,](?:[\d.,'’\s/-]*\d)?(?:[eE][+-]?\d+)?)(\D*)$/;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+) ?\/ ?([1-9]\d*)$/;
+const FRACTION_GLYPH_PATTERN = / ?([¼-¾⅐-⅞])/;
 const NAME_WEIGHT_PATTERN = /(?:^|\s)(\d+\/\d+|\d*[.,]?\d+)[ -]?(troy oz|ozt|oz|ounce|grams?|g|kilo|kg)\b/i;
 
 export function parseWeightUnit(text: string): SheetUnit | null {
-  const spelling = text.toLowerCase().replace(/[\s.()-]/g, '');
-  return UNIT_PATTERNS.find(([, pattern]) => pattern.test(spelling))?.[0] ?? null;
+  return UNITS_BY_SPELLING.get(text.toLowerCase().replace(/[\s.()-]/g, '')) ?? null;
 }
 
 function parseFraction(text: string): NumberReadings | null {
@@ -46,14 +52,18 @@ function parseFraction(text: string): NumberReadings | null {
 
 /** Rewrites a fraction glyph, so that "1½" reads "1 1/2". */
 function expandFractionGlyphs(text: string): string {
-  return text.replace(/ ?([¼-¾⅐-⅞])/, (_, glyph: string) => ` ${glyph.normalize('NFKD').replace('⁄', '/')}`).trim();
+  if (!FRACTION_GLYPH_PATTERN.test(text)) return text;
+  return text
+    .replace(FRACTION_GLYPH_PATTERN, (_, glyph: string) => ` ${glyph.normalize('NFKD').replace('⁄', '/')}`)
+    .trim();
 }
 
 /** Parses a number or a fraction with an optional unit. Returns null for other text. */
 export function parseWeight(text: string): WeightCell | null {
   const match = WEIGHT_PATTERN.exec(expandFractionGlyphs(text));
   if (!match) return null;
-  const [, amountText = '', unitText] = match;
+  const amountText = match[1] ?? '';
+  const unitText = match[2];
   const amount = parseNumber(amountText) ?? parseFraction(amountText);
   const unit = unitText ? parseWeightUnit(unitText) : null;
   return amount && (unit || !unitText) ? { amount, unit } : null;

@@ -4,7 +4,6 @@ import type { RowCells } from '../rowCells';
 import type { RowContext } from './rowContext';
 
 import { METAL_LABELS } from '../../common/metal';
-import { holdingFieldsSchema } from '../../portfolio/holding';
 import { getCatalogWords } from '../cells/product';
 import { unescapeFormula } from '../exportCsv';
 import { quoteCell, RowRejection } from '../importErrors';
@@ -92,7 +91,7 @@ export function readHolding(cells: string[], row: RowCells, context: RowContext)
   const { unitWeight, weightUnit, purity } = readPiece(cells, row, { name, metal, quantity }, context);
   const { totalCost, costCurrency } = readCost(row, name, quantity, context);
 
-  const result = holdingFieldsSchema.safeParse({
+  const result = context.holdingSchema.safeParse({
     metal,
     form,
     name,

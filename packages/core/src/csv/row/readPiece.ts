@@ -24,6 +24,10 @@ type WeightField = (typeof WEIGHT_FIELDS)[number];
 const GRAMS_PER_UNIT = { ozt: GRAMS_PER_OZT.toNumber(), g: 1, kg: 1000 };
 const WEIGHT_TOLERANCE = 0.005;
 
+function isAlloy(purity: string): boolean {
+  return Number(purity) < Number(BULLION_PURITY);
+}
+
 function isSameWeight({ unitWeight, weightUnit }: PieceWeight, grams: number): boolean {
   return Math.abs((Number(unitWeight) * GRAMS_PER_UNIT[weightUnit]) / grams - 1) <= WEIGHT_TOLERANCE;
 }
@@ -36,7 +40,7 @@ function findNamedProducts({ name, metal }: Product, context: RowContext): Catal
 function findAlloyByFineWeight(product: Product, weight: PieceWeight, context: RowContext): CatalogProduct | undefined {
   return findNamedProducts(product, context).find(
     ({ grossWeightGrams, purity }) =>
-      purity < BULLION_PURITY && isSameWeight(weight, Number(grossWeightGrams) * Number(purity)),
+      isAlloy(purity) && isSameWeight(weight, Number(grossWeightGrams) * Number(purity)),
   );
 }
 
@@ -69,7 +73,7 @@ function askForPurity(product: Product, weight: PieceWeight, context: RowContext
 
 /** A "1 oz" Krugerrand holds one fine ounce, so applying its purity to that weight would count the alloy twice. */
 function checkAlloyWeight(product: Product, piece: PieceContent, context: RowContext): PieceContent {
-  if (piece.purity >= BULLION_PURITY || context.format !== 'other') return piece;
+  if (!isAlloy(piece.purity) || context.format !== 'other') return piece;
   const alloy = findAlloyByFineWeight(product, piece, context);
   return alloy && context.questions.getAnswer('alloyWeight', product.name) === 'fine' ? getPieceContent(alloy) : piece;
 }

@@ -9,6 +9,9 @@ import type { NumberGroup, SheetConventions } from '../conventions';
 import type { QuestionLog } from '../questions';
 import type { Sheet, SheetFormat } from '../sheet';
 
+import { z } from 'zod';
+
+import { holdingFieldsSchema } from '../../portfolio/holding';
 import { parseCurrencyMark } from '../cells/money';
 import { findCatalogProducts, findForm, findMetals } from '../cells/product';
 import { findPurity } from '../cells/purity';
@@ -29,6 +32,8 @@ export interface RowContext {
   memberCurrency: Currency;
   conventions: SheetConventions;
   questions: QuestionLog;
+  /** The schema of the form and the server, compiled by zod because it runs once for every row. */
+  holdingSchema: typeof holdingFieldsSchema;
   findMetals: (text: string) => Metal[];
   findForm: (text: string) => ProductForm | null;
   findPurity: (text: string) => string | null;
@@ -60,6 +65,7 @@ export function createRowContext(
     headerCells,
     headers: Object.fromEntries(headerEntries),
     hasUnmappedCounts: parts.mapping.quantity === undefined && hasUnmappedCounts(sheet, parts.mapping),
+    holdingSchema: z.compile(holdingFieldsSchema),
     findMetals: memoizeByText(findMetals),
     findForm: memoizeByText(findForm),
     findPurity: memoizeByText(findPurity),

@@ -4,11 +4,13 @@ import type { ImportRun } from './importRun';
 import type { ImportStartViewProps } from './ImportStartView';
 
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
 
 import { getErrorCode } from '@fineweight/core/common/appError';
 import { createRecentImportsQuery } from '@fineweight/core/csv/queries';
 import { useLiveQuery } from '../../services/backend/useLiveData';
 import { useAppNavigation } from '../../ui/navigation';
+import { showToast } from '../../ui/toast';
 import { useSession } from '../auth/session';
 import { useRequirePremium } from '../membership/useRequirePremium';
 import { clearImportAtom, importErrorAtom, importRunAtom, startImportAtom } from './importRun';
@@ -31,6 +33,12 @@ function ImportRunStep({ run }: { run: ImportRun }): ReactNode {
   const clearImport = useSetAtom(clearImportAtom);
   const requirePremium = useRequirePremium();
   const undoImport = useUndoImport();
+  const isFinished = run.sentCount === run.rowCount;
+
+  // Leaving the screen dismisses a result that has been seen.
+  useEffect(() => {
+    if (isFinished) return navigation.addListener('beforeRemove', () => void clearImport());
+  }, [clearImport, isFinished, navigation]);
 
   async function resumeRun(): Promise<void> {
     if (getErrorCode(error) === 'holdingLimitReached') await requirePremium('holdings');
@@ -41,9 +49,9 @@ function ImportRunStep({ run }: { run: ImportRun }): ReactNode {
     if (await undoImport(run)) await clearImport();
   }
 
-  async function closeRun(): Promise<void> {
-    navigation.goBack();
+  async function stopRun(): Promise<void> {
     await clearImport();
+    showToast('Import stopped. Choose the file again to add the rest.', { type: 'info' });
   }
 
   return (
@@ -51,9 +59,10 @@ function ImportRunStep({ run }: { run: ImportRun }): ReactNode {
       run={run}
       error={error}
       onResume={resumeRun}
-      onClear={clearImport}
+      onStop={stopRun}
+      onImportAnother={clearImport}
       onUndo={undoRun}
-      onDone={closeRun}
+      onDone={() => navigation.goBack()}
     />
   );
 }
@@ -76,6 +85,7 @@ export function CsvImportScreen(): ReactNode {
     case 'ready':
       return (
         <ImportPreviewStep
+          key={file.id}
           fileName={file.fileName}
           sheet={file.sheet}
           onPickFile={pickFile}

@@ -19,13 +19,18 @@ export interface ImportRunViewProps {
   /** The refusal that paused the run. */
   error: unknown;
   onResume: () => unknown;
-  /** Stops the run, or dismisses its result, and returns to the choice of a file. */
-  onClear: () => Promise<void>;
+  onStop: () => Promise<void>;
+  onImportAnother: () => Promise<void>;
   onUndo: () => Promise<void>;
-  onDone: () => Promise<void>;
+  onDone: () => void;
 }
 
-function FinishedRun({ run: { createdCount, fileName }, onClear, onUndo, onDone }: ImportRunViewProps): ReactNode {
+function FinishedRun({
+  run: { createdCount, fileName },
+  onImportAnother,
+  onUndo,
+  onDone,
+}: ImportRunViewProps): ReactNode {
   const hasHoldings = createdCount > 0;
   const footer = (
     <>
@@ -40,14 +45,14 @@ function FinishedRun({ run: { createdCount, fileName }, onClear, onUndo, onDone 
         title={hasHoldings ? `${formatCount(createdCount, 'holding')} added` : 'Nothing new to add'}
         message={hasHoldings ? `From ${fileName}, now in your stack.` : `You've already imported ${fileName}.`}
       >
-        <TextButton label="Import another file" onPress={onClear} />
+        <TextButton label="Import another file" onPress={onImportAnother} />
       </EmptyState>
     </Screen>
   );
 }
 
 export function ImportRunView(props: ImportRunViewProps): ReactNode {
-  const { run, error, onResume, onClear } = props;
+  const { run, error, onResume, onStop } = props;
   const isOnline = useIsOnline();
   if (run.sentCount === run.rowCount) return <FinishedRun {...props} />;
 
@@ -56,7 +61,7 @@ export function ImportRunView(props: ImportRunViewProps): ReactNode {
     : "It continues by itself as soon as you're connected again.";
   const footer = (
     <>
-      <Button fill variant="secondary" label="Stop import" onPress={onClear} />
+      <Button fill variant="secondary" label="Stop import" onPress={onStop} />
       {error ? <Button fill label="Continue" onPress={onResume} /> : null}
     </>
   );

@@ -9,6 +9,7 @@ import { importHoldingsContract } from '@fineweight/core/csv/contracts';
 import { useCallable } from '../../services/backend/useCallable';
 import { useRetryTimer } from '../../services/backend/useRetryTimer';
 import { useIsOnline } from '../../services/connectivity/isOnline';
+import { showToast } from '../../ui/toast';
 import { importBatchStoreAtom, importErrorAtom, importRunAtom } from './importRun';
 
 /** Sends the confirmed import one batch at a time, whichever screen is open. Sending a batch twice is harmless. */
@@ -36,8 +37,9 @@ export function ImportUpload(): ReactNode {
 
     sendNextBatch(run).catch((batchError: unknown) => {
       if (!isCurrent) return;
-      if (['offline', 'unexpected'].includes(getErrorCode(batchError))) scheduleRetry();
-      else setError(batchError);
+      if (['offline', 'unexpected'].includes(getErrorCode(batchError))) return scheduleRetry();
+      setError(batchError);
+      showToast('Your import is paused. Open Import to continue it.', { type: 'error' });
     });
     return () => {
       isCurrent = false;

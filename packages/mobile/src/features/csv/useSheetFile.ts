@@ -3,6 +3,7 @@ import type { PickedDocument } from '../../services/documentPicker/documentPicke
 
 import { useState } from 'react';
 
+import { createId } from '@fineweight/core/common/id';
 import { UnreadableFileError } from '@fineweight/core/csv/importErrors';
 import { assertFileSize, readSheet } from '@fineweight/core/csv/sheet';
 import { useServices } from '../../services/services';
@@ -12,7 +13,7 @@ export type SheetFile =
   | { status: 'none' }
   | { status: 'reading'; fileName: string; fraction: number }
   | { status: 'unreadable'; fileName: string; message: string }
-  | { status: 'ready'; fileName: string; sheet: Sheet };
+  | { status: 'ready'; id: string; fileName: string; sheet: Sheet };
 
 const READ_FAILURE_MESSAGE = "This file couldn't be opened as text. Save it on this phone as CSV UTF-8 and try again.";
 
@@ -27,7 +28,7 @@ export function useSheetFile(): { file: SheetFile; pickFile: () => Promise<void>
       assertFileSize(size ?? 0);
       setFraction(0);
       const sheet = await readSheet(await readText(), createProgressReporter(setFraction));
-      setFile({ status: 'ready', fileName, sheet });
+      setFile({ status: 'ready', id: createId(), fileName, sheet });
     } catch (error) {
       const message = error instanceof UnreadableFileError ? error.message : READ_FAILURE_MESSAGE;
       setFile({ status: 'unreadable', fileName, message });

@@ -28,7 +28,7 @@ export function SalePreview({ holding, terms }: SalePreviewProps): ReactNode {
   return (
     <FactTable
       facts={[
-        { label: 'Cost of these pieces', value: formatMoney(cost, currency) },
+        { label: 'Cost of pieces', value: formatMoney(cost, currency) },
         { label: 'Realized gain', value: formatSignedMoney(gain, currency), color: getChangeColor(gain) },
         { label: 'Left in your stack', value: remainingCount > 0 ? formatCount(remainingCount, 'piece') : 'None' },
       ]}

@@ -20,6 +20,7 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { ColumnRow } from './ColumnRow';
 import { ImportSummary } from './ImportSummary';
+import { ImportTotals } from './ImportTotals';
 import { PlannedHoldingRow, SkippedRow } from './PreviewRows';
 import { QuestionCard } from './QuestionCard';
 
@@ -113,6 +114,7 @@ export function ImportPreviewView(props: ImportPreviewViewProps): ReactNode {
           onAnswer={(answer) => onChangeChoices({ mapping, answers: { ...answers, [question.kind]: answer } })}
         />
       ))}
+      {plan.rows.length > 0 && <ImportTotals rows={plan.rows} />}
       <SegmentedControl<Segment>
         label="Show"
         value={segment}

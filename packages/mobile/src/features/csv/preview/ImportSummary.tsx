@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 
 import Crown from 'lucide-react-native/icons/crown';
 
-import { PLAN_LIMITS } from '@fineweight/core/membership/plans';
 import { formatCount, formatNumber } from '../../../ui/formatNumber';
 import { Notice } from '../../../ui/Notice';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { ImportTotals } from './ImportTotals';
 
 export interface ImportSummaryProps {
   fileName: string;
@@ -31,13 +29,13 @@ function describePlan({ rows, skippedRows, duplicateCount, questions }: ImportPl
   const foundCount = rows.length + waitingCount;
   return {
     title: foundCount > 0 ? `${formatCount(foundCount, 'holding')} found` : 'Nothing new to add',
-    detail: details.join(' · ') || 'Every row is ready to import.',
+    detail: details.join(' · ') || 'Every row was understood.',
   };
 }
 
 export function ImportSummary({ fileName, plan, availableCount }: ImportSummaryProps): ReactNode {
   const { title, detail } = describePlan(plan);
-  const room = availableCount > 0 ? `room for ${availableCount} more` : 'no room for more';
+  const room = availableCount > 0 ? `room for ${formatCount(availableCount, 'holding')}` : 'no room left';
   return (
     <>
       <Column>
@@ -56,10 +54,9 @@ export function ImportSummary({ fileName, plan, availableCount }: ImportSummaryP
           tone="accent"
           icon={Crown}
           title="More than the free plan holds"
-          message={`It keeps ${PLAN_LIMITS.free.holdings} holdings, and you have ${room}. Premium has no limit.`}
+          message={`You have ${room}. Premium has no limit.`}
         />
       )}
-      {plan.rows.length > 0 && <ImportTotals rows={plan.rows} />}
     </>
   );
 }

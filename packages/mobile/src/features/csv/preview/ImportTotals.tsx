@@ -7,7 +7,6 @@ import { METAL_LABELS } from '@fineweight/core/common/metal';
 import { getMetalTotals } from '@fineweight/core/portfolio/totals';
 import { FactStrip } from '../../../ui/Facts';
 import { formatFineOzt, formatMoney } from '../../../ui/formatNumber';
-import { Column } from '../../../ui/Stack';
 import { useCurrency } from '../../auth/session';
 import { usePortfolioValuation } from '../../portfolio/usePortfolioValuation';
 
@@ -21,16 +20,12 @@ export function ImportTotals({ rows }: ImportTotalsProps): ReactNode {
   const totals = useMemo(() => getMetalTotals(rows.map(({ fields }) => fields)), [rows]);
   const { melt, cost, metals } = usePortfolioValuation(totals);
   return (
-    <Column gap="sm">
-      <FactStrip
-        facts={[
-          { label: 'Melt value', value: formatMoney(melt, currency) },
-          { label: 'Cost', value: formatMoney(cost, currency) },
-        ]}
-      />
-      <FactStrip
-        facts={metals.map(({ metal, fineOzt }) => ({ label: METAL_LABELS[metal], value: formatFineOzt(fineOzt) }))}
-      />
-    </Column>
+    <FactStrip
+      facts={[
+        { label: 'Melt value', value: formatMoney(melt, currency) },
+        { label: 'Cost', value: formatMoney(cost, currency) },
+        ...metals.map(({ metal, fineOzt }) => ({ label: METAL_LABELS[metal], value: formatFineOzt(fineOzt) })),
+      ]}
+    />
   );
 }
