@@ -52,3 +52,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A native switch keeps its thumbColor when it is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #ffffff !important;
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from './Button';
@@ -20,6 +21,9 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState(0);
+  // Equal sides center the title.
+  const sideStyle = { flexBasis: Math.max(actionsWidth, MIN_TOUCH_SIZE), flexGrow: 1 };
   if (kind === 'tab') {
     return (
       <Row style={[styles.header, styles.tabHeader]}>
@@ -32,17 +36,25 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
   }
   return (
     <Row style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />}
         {kind === 'modal' && <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />}
       </Row>
       {title ? (
-        <Text role="heading" variant="header" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}
-      <Row justify="flex-end" style={styles.side}>
-        {actions}
+      <Row justify="flex-end" style={sideStyle}>
+        <Row onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>{actions}</Row>
       </Row>
     </Row>
   );
@@ -50,7 +62,6 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: SPACING.xs },
-  side: { flexBasis: MIN_TOUCH_SIZE * 2, flexGrow: 1 },
   tabHeader: { paddingLeft: SPACING.lg },
   tabTitle: { flex: 1 },
   title: { flexShrink: 1 },

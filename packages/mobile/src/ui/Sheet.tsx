@@ -52,7 +52,8 @@ export function Sheet({ isOpen, title, onClose, onDismiss, children }: SheetProp
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      {/* A closing sheet leaves new toasts to the root's host, which outlasts it. */}
+      {isOpen && <ToastHost />}
     </Modal>
   );
 }
