@@ -1,3 +1,4 @@
+import { getProfilePath } from '@fineweight/core/auth/profile';
 import { getListingPath, getListingSourcePath } from '@fineweight/core/marketplace/listing';
 import {
   expect,
@@ -44,7 +45,8 @@ test('acceptance 6: the seller gets a push, and the thread is linked to the list
     await expect(getButton(sellerPage, 'View photo 1 of 1')).toBeVisible();
     await tapButton(sellerPage, 'Back');
     await expect(sellerPage.getByRole('tab', { name: 'Messages' })).toHaveText('Messages');
-    expect(await getPushBodies(sellerPage)).toHaveLength(1);
+    // Opening the thread has also dismissed the first push.
+    expect(await getPushBodies(sellerPage)).toEqual([]);
   });
 
   await test.step('a blocked member cannot message', async () => {
@@ -125,4 +127,32 @@ test('a message written offline stays not sent across a restart, and its retry s
       await expect(getText(page, 'Detail 1')).toBeVisible({ timeout: 500 });
     }).toPass();
   });
+});
+
+test('a first message that failed is reachable from the Messages tab', async ({ page }) => {
+  const { buyer, listing } = await createTradingPair();
+  await signIn(page, buyer);
+  await openListing(page, listing);
+  await tapButton(page, 'Message seller');
+  await page.route('**/sendMessage', (route) => route.abort());
+  await sendText(page, 'Any rim marks?');
+  await expect(getButton(page, 'Not sent · Tap to retry')).toBeVisible();
+  await page.reload();
+  await openConversation(page, 'Sam Seller');
+  await expect(getText(page, 'Any rim marks?')).toBeVisible();
+
+  await test.step("a free member's saved replies open the Paywall", async () => {
+    await tapButton(page, 'Saved replies');
+    await expect(getText(page, 'Saved replies are part of Premium.')).toBeVisible();
+  });
+});
+
+test('a conversation outlives its removed listing and its deleted seller', async ({ page }) => {
+  const pair = await createTradingPair({ status: 'removed' });
+  await addSellerMessages(pair, ['It ships on Monday.']);
+  await firestore.doc(getProfilePath(pair.seller.uid)).delete();
+  await signIn(page, pair.buyer);
+  await openConversation(page, 'Deleted user');
+  await expect(getText(page, 'No longer available')).toBeVisible();
+  await expect(getField(page, 'Deleted user: It ships on Monday.')).toBeVisible();
 });

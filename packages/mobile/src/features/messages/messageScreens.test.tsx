@@ -10,6 +10,7 @@ import {
   createTestMessage,
   createTextContent,
 } from '@fineweight/core/test/messageFixtures';
+import { answerPrompt } from '../../../test/answerPrompt';
 import { renderScreen, TEST_UID } from '../../../test/renderScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { MessagesView } from './list/MessagesView';
@@ -174,10 +175,11 @@ describe('sending a message', () => {
     expect(deliver.mock.calls[1]).toEqual(deliver.mock.calls[0]);
   });
 
-  it('deletes a failed message on request', async () => {
+  it('deletes a failed message after a confirmation', async () => {
     const { store } = await renderThread({ deliver: jest.fn().mockRejectedValue(offlineError) });
     await sendText('Any rim marks?');
     await fireEventAsync.press(getButton('Delete unsent message'));
+    await answerPrompt('Delete');
     expect(store.get(outboxAtom)).toEqual([]);
   });
 

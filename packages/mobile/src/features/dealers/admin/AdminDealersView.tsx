@@ -41,7 +41,7 @@ export function AdminDealersView({
   const renderRow = ({ id, businessName, city, submittedAt }: DealerApplication): ReactNode => (
     <ListRow
       title={businessName}
-      subtitle={`${city} · applied ${formatDate(submittedAt)}`}
+      subtitle={`${city}\nApplied ${formatDate(submittedAt)}`}
       leading={<Avatar name={businessName} url={null} />}
       onPress={() => onOpenApplication(id)}
     />

@@ -10,9 +10,8 @@ export function useFinishReview(dealerId: string): (toastMessage: string) => voi
   const navigation = useAppNavigation();
   const refetch = useRefetch();
   return (toastMessage) => {
-    [DEALER_APPLICATIONS_PATH, DEALERS_PATH, getDealerPath(dealerId), getReputationPath(dealerId)].forEach((path) =>
-      refetch(path),
-    );
+    const paths = [DEALER_APPLICATIONS_PATH, DEALERS_PATH, getDealerPath(dealerId), getReputationPath(dealerId)];
+    for (const path of paths) refetch(path);
     showToast(toastMessage);
     navigation.popTo('AdminDealers');
   };

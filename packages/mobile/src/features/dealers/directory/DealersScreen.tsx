@@ -32,7 +32,6 @@ export function DealersScreen(): ReactNode {
       hasApplication={Boolean(application)}
       onChangeFilter={setFilter}
       onOpenDealer={(dealerId) => navigation.navigate('DealerProfile', { dealerId })}
-      onOpenQuotes={() => navigation.navigate('Quotes')}
       onOpenApplication={() => navigation.navigate('DealerApplication')}
     />
   );

@@ -5,11 +5,10 @@ import type { PagedItems, RemoteData } from '../../../services/backend/remoteDat
 import type { Option } from '../../../ui/option';
 
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { SPECIALTY_LABELS } from '@fineweight/core/dealers/dealer';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { ChipRow } from '../../../ui/ChipRow';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SearchBox } from '../../../ui/form/TextField';
@@ -19,6 +18,7 @@ import { OfflineBanner, RemoteContent } from '../../../ui/RemoteContent';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stack';
 import { DealerRow } from '../DealerRow';
+import { QuotesButton } from '../quotes/QuotesButton';
 
 export const NO_DEALER_FILTER: DealerFilter = { searchText: '', specialty: null };
 
@@ -31,7 +31,6 @@ export interface DealersViewProps {
   hasApplication: boolean;
   onChangeFilter: (filter: DealerFilter) => void;
   onOpenDealer: (dealerId: string) => void;
-  onOpenQuotes: () => void;
   onOpenApplication: () => void;
 }
 
@@ -56,7 +55,7 @@ export function DealersView({
     <Screen
       title="Dealers"
       layout="fixed"
-      actions={<IconButton label="Quotes" icon={ReceiptText} onPress={props.onOpenQuotes} />}
+      actions={<QuotesButton />}
       banner={<OfflineBanner remote={dealers} />}
       footer={<Button fill label={applicationLabel} variant="secondary" onPress={props.onOpenApplication} />}
     >

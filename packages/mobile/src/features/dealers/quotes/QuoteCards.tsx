@@ -4,27 +4,37 @@ import type { ReactNode } from 'react';
 
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TagIcon from 'lucide-react-native/icons/tag';
+import { StyleSheet, View } from 'react-native';
 
 import { isQuoteAnswerExpired } from '@fineweight/core/dealers/quote';
+import { Button } from '../../../ui/Button';
 import { formatMoney } from '../../../ui/formatNumber';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme';
 import { MessageCard } from '../../messages/thread/MessageCard';
 import { formatQuoteDirection, formatValidity } from './formatQuote';
 
 export interface QuoteRequestCardProps {
   request: QuoteRequestFields;
   isOwn: boolean;
+  /** Given for the dealer while the request has no answer. */
+  onAnswer?: () => void;
 }
 
-export function QuoteRequestCard({ request, isOwn }: QuoteRequestCardProps): ReactNode {
+export function QuoteRequestCard({ request, isOwn, onAnswer }: QuoteRequestCardProps): ReactNode {
   return (
-    <MessageCard icon={ReceiptText} label="Quote request" isOwn={isOwn}>
+    <MessageCard icon={ReceiptText} label="Quote request" isOwn={isOwn} isHighlighted={Boolean(onAnswer)}>
       <Text selectable variant="bodyMedium">
         {request.items}
       </Text>
       <Text variant="secondary" color="textMuted">
         {formatQuoteDirection(request, isOwn)}
       </Text>
+      {onAnswer && (
+        <View style={styles.button}>
+          <Button label="Send price" onPress={onAnswer} />
+        </View>
+      )}
     </MessageCard>
   );
 }
@@ -51,3 +61,5 @@ export function QuoteAnswerCard({ answer, isOwn, isCurrent, now }: QuoteAnswerCa
     </MessageCard>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: SPACING.sm } });

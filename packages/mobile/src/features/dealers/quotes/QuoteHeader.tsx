@@ -11,7 +11,7 @@ import { QUOTE_STATUS_TAGS } from './formatQuote';
 
 export interface QuoteHeaderProps {
   quote: QuoteRequest;
-  /** Given only for the dealer. */
+  /** Given only for the dealer. The first answer starts from the request's card. */
   onAnswer?: () => void;
   onClose: () => Promise<void>;
 }
@@ -20,7 +20,7 @@ export function QuoteHeader({ quote, onAnswer, onClose }: QuoteHeaderProps): Rea
   const buttons = (
     <Row gap="md">
       <TextButton label="Close" accessibilityLabel="Close quote request" color="textMuted" onPress={onClose} />
-      {onAnswer && <TextButton label={quote.answer ? 'New price' : 'Send price'} onPress={onAnswer} />}
+      {onAnswer && quote.answer && <TextButton label="New price" onPress={onAnswer} />}
     </Row>
   );
   return (

@@ -24,7 +24,6 @@ export function MessagesScreen(): ReactNode {
       unreadCounts={unreadCounts}
       unsentConversationIds={unsentMessages.map(({ conversationId }) => conversationId)}
       onOpenConversation={(conversationId) => navigation.navigate('Conversation', { conversationId })}
-      onOpenQuotes={() => navigation.navigate('Quotes')}
       onBrowseListings={() => navigation.navigate('Tabs', { screen: 'Marketplace' })}
     />
   );

@@ -4,15 +4,28 @@ import type { RemoteData } from '../../../services/backend/remoteData';
 import type { LivePagedItems } from '../../../services/backend/useLivePages';
 
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
-import { Button, IconButton } from '../../../ui/Button';
+import { getConversationPath } from '@fineweight/core/messages/conversation';
+import { getReadyData } from '../../../services/backend/remoteData';
+import { useFetchedDocument } from '../../../services/backend/useFetchedData';
+import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
 import { OfflineBanner, RemoteContent } from '../../../ui/RemoteContent';
 import { Screen } from '../../../ui/Screen';
 import { useNow } from '../../../ui/useNow';
+import { QuotesButton } from '../../dealers/quotes/QuotesButton';
 import { ConversationRow } from './ConversationRow';
+
+interface UnlistedRowProps {
+  conversationId: string;
+  renderRow: (conversation: Conversation) => ReactNode;
+}
+
+function UnlistedRow({ conversationId, renderRow }: UnlistedRowProps): ReactNode {
+  const conversation = getReadyData(useFetchedDocument(getConversationPath(conversationId)));
+  return conversation && renderRow(conversation);
+}
 
 export interface MessagesViewProps {
   conversations: RemoteData<LivePagedItems<Conversation>>;
@@ -20,7 +33,6 @@ export interface MessagesViewProps {
   /** The conversations that hold a message which failed to send. */
   unsentConversationIds: string[];
   onOpenConversation: (conversationId: string) => void;
-  onOpenQuotes: () => void;
   onBrowseListings: () => void;
 }
 
@@ -29,7 +41,6 @@ export function MessagesView({
   unreadCounts,
   unsentConversationIds,
   onOpenConversation,
-  onOpenQuotes,
   onBrowseListings,
 }: MessagesViewProps): ReactNode {
   const now = useNow();
@@ -52,17 +63,23 @@ export function MessagesView({
     />
   );
 
+  function renderList(pages: LivePagedItems<Conversation>): ReactNode {
+    // The query omits a conversation whose first message failed, and the user must be able to reach that message.
+    const unlistedIds = [...new Set(unsentConversationIds)].filter((id) => !pages.items.some((item) => item.id === id));
+    if (pages.items.length === 0 && unlistedIds.length === 0) return emptyState;
+    const unlistedRows = unlistedIds.map((id) => <UnlistedRow key={id} conversationId={id} renderRow={renderRow} />);
+    return <PagedList pages={pages} renderItem={renderRow} ListHeaderComponent={<>{unlistedRows}</>} />;
+  }
+
   return (
     <Screen
       kind="tab"
       title="Messages"
       layout="fixed"
-      actions={<IconButton label="Quotes" icon={ReceiptText} onPress={onOpenQuotes} />}
+      actions={<QuotesButton />}
       banner={<OfflineBanner remote={conversations} />}
     >
-      <RemoteContent remote={conversations}>
-        {(pages) => (pages.items.length === 0 ? emptyState : <PagedList pages={pages} renderItem={renderRow} />)}
-      </RemoteContent>
+      <RemoteContent remote={conversations}>{renderList}</RemoteContent>
     </Screen>
   );
 }

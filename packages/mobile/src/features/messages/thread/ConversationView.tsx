@@ -74,6 +74,7 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
   const canContact = !isBlocked && !counterpart.isDeleted;
   const canMakeOffer = canContact && listing?.availability === 'available' && canStartOffer(offer, now);
   const offerActions = getShownOfferActions(props, uid, now);
+  const answerQuote = canContact && quote?.dealerId === uid ? () => props.onAnswerQuote(quote) : undefined;
 
   function sendMessage(input: MessageInput): void {
     outbox.sendMessage(input);
@@ -107,6 +108,7 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
       now,
       onOfferAction,
       onCounterOffer: onMakeOffer,
+      onAnswerQuote: quote?.status === 'open' ? answerQuote : undefined,
     };
     return <MessageList ref={listRef} history={pages} outbox={outbox} context={context} trailing={dealCard} />;
   }
@@ -134,13 +136,7 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
           onMakeOffer={canMakeOffer ? () => onMakeOffer() : undefined}
         />
       )}
-      {quote && (
-        <QuoteHeader
-          quote={quote}
-          onAnswer={canContact && quote.dealerId === uid ? () => props.onAnswerQuote(quote) : undefined}
-          onClose={() => props.onCloseQuote(quote.id)}
-        />
-      )}
+      {quote && <QuoteHeader quote={quote} onAnswer={answerQuote} onClose={() => props.onCloseQuote(quote.id)} />}
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
         <Column fill>
           <RemoteContent remote={history}>{renderMessages}</RemoteContent>

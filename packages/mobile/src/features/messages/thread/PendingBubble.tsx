@@ -4,6 +4,7 @@ import type { PendingMessage } from './useOutbox';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import { TextButton } from '../../../ui/Button';
+import { usePrompts } from '../../../ui/prompts';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { MessageBubble } from './MessageBubble';
@@ -15,6 +16,18 @@ export interface PendingBubbleProps {
 }
 
 export function PendingBubble({ message, onRetry, onDiscard }: PendingBubbleProps): ReactNode {
+  const { confirmAction } = usePrompts();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this message?',
+      message: "It hasn't been sent.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+
   return (
     <Column>
       <MessageBubble isOwn senderName="You" text={message.text} photoUrls={message.photoUris} />
@@ -25,7 +38,12 @@ export function PendingBubble({ message, onRetry, onDiscard }: PendingBubbleProp
       )}
       {message.status === 'failed' && (
         <Row gap="lg" justify="flex-end">
-          <TextButton label="Delete" accessibilityLabel="Delete unsent message" color="textMuted" onPress={onDiscard} />
+          <TextButton
+            label="Delete"
+            accessibilityLabel="Delete unsent message"
+            color="textMuted"
+            onPress={confirmDiscard}
+          />
           <TextButton label="Not sent · Tap to retry" color="loss" trailingIcon={RotateCw} onPress={onRetry} />
         </Row>
       )}

@@ -24,6 +24,8 @@ export interface MessageContext {
   now: EpochMs;
   onOfferAction: (action: OfferAction) => Promise<void>;
   onCounterOffer: (offerId: string) => void;
+  /** Given for the dealer while the quote request has no answer. */
+  onAnswerQuote: (() => void) | undefined;
 }
 
 export interface StoredMessageProps {
@@ -58,7 +60,7 @@ export function StoredMessage({ message, context }: StoredMessageProps): ReactNo
       );
     }
     case 'quoteRequest':
-      return <QuoteRequestCard request={message.request} isOwn={isOwn} />;
+      return <QuoteRequestCard request={message.request} isOwn={isOwn} onAnswer={context.onAnswerQuote} />;
     case 'quoteAnswer': {
       const isCurrent = context.currentAnswerId === message.id;
       return <QuoteAnswerCard answer={message.answer} isOwn={isOwn} isCurrent={isCurrent} now={now} />;
