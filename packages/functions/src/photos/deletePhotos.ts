@@ -19,16 +19,22 @@ interface PhotoFields {
   photoUrls?: string[];
   inputPhotoUrls?: string[];
   avatarUrl?: string | null;
-  /** A holding's tombstone keeps its fields. */
   isDeleted?: boolean;
+  status?: string;
+}
+
+function getNamedUrls({ photoUrls = [], inputPhotoUrls = [], avatarUrl, isDeleted, status }: PhotoFields): string[] {
+  // A deleted holding and a removed listing or post keep their fields, but no longer need their photos.
+  if (isDeleted || status === 'removed') return [];
+  return [...photoUrls, ...inputPhotoUrls, ...(avatarUrl ? [avatarUrl] : [])];
 }
 
 async function isPhotoInUse(transaction: Transaction, { id, ownerUid, documentPaths }: PhotoRecord): Promise<boolean> {
   // The user writes the profile directly, so an avatar is never in `documentPaths`.
   const paths: DocumentPath<PhotoFields>[] = [...documentPaths, getProfilePath(ownerUid)];
   for (const path of paths) {
-    const { photoUrls = [], inputPhotoUrls = [], avatarUrl, isDeleted } = (await readDocument(path, transaction)) ?? {};
-    if (!isDeleted && [...photoUrls, ...inputPhotoUrls, avatarUrl].includes(getPhotoUrl(id))) return true;
+    const document = await readDocument(path, transaction);
+    if (document && getNamedUrls(document).includes(getPhotoUrl(id))) return true;
   }
   return false;
 }

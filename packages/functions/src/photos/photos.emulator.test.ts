@@ -128,6 +128,16 @@ describe('the cleanup job', () => {
     expect(await isStored(url)).toBe(false);
   });
 
+  it.each([
+    ['hidden', true],
+    ['removed', false],
+  ])('for a %s listing keeps the photo: %s', async (status, isKept) => {
+    const { uid, url } = await createUserWithPhoto();
+    await firestore.doc(`testDocuments/${uid}`).set({ status, photoUrls: await attachPhoto(uid, url, true) });
+    await runNextMonth();
+    expect(await isStored(url)).toBe(isKept);
+  });
+
   it('keeps an avatar', async () => {
     const { uid, url } = await createUserWithPhoto();
     await firestore.doc(`profiles/${uid}`).update({ avatarUrl: url });

@@ -182,7 +182,7 @@ describe('queued holdings', () => {
     const queuedUri = await createLocalPhoto(services, TEST_UID, 'file:///cache/a.jpg');
     await createLocalPhoto(services, TEST_UID, 'file:///cache/b.jpg');
     const queue = [{ mutation: { type: 'update', fields: { photoUrls: [queuedUri] } } }];
-    await removeExpiredPhotos(services.fileSystem, TEST_UID, queue, Date.now() + 8 * DAY_MS);
+    await removeExpiredPhotos(services.fileSystem, TEST_UID, JSON.stringify(queue), Date.now() + 8 * DAY_MS);
     expect(await services.fileSystem.listFiles('user')).toMatchObject([{ path: parseLocalPhoto(queuedUri).path }]);
   });
 });
