@@ -6,7 +6,7 @@ import type { WeightCell } from './cells/weight';
 import type { RowCells } from './rowCells';
 
 import { DATE_ORDERS, parseDate } from './cells/date';
-import { parseMoney } from './cells/money';
+import { parseCurrencyMark, parseMoney } from './cells/money';
 import { parseNumber } from './cells/number';
 import { parsePurity } from './cells/purity';
 import { parseWeight } from './cells/weight';
@@ -25,6 +25,7 @@ export class SheetConventions {
   readonly parseWeight = memoizeByText<WeightCell | null>(parseWeight);
   readonly parsePurity = memoizeByText<string | null>(parsePurity);
   readonly parseMoney = memoizeByText<MoneyCell | null>(parseMoney);
+  readonly parseCurrencyMark = memoizeByText<CurrencyMark | null>(parseCurrencyMark);
   readonly parseDate = memoizeByText<DateCell | null>(parseDate);
 
   private readonly separators: Record<NumberGroup, Set<DecimalSeparator>> = {
@@ -44,7 +45,8 @@ export class SheetConventions {
     this.observeNumber('weight', this.parseWeight(row.unitWeight || row.totalWeight || row.fineWeight)?.amount);
     this.observeNumber('quantity', this.parseNumber(row.quantity));
     this.observeNumber('purity', this.parseNumber(row.purity));
-    if (money?.currencyMark) this.currencyMarks.add(money.currencyMark);
+    const currencyMark = this.parseCurrencyMark(row.currency) ?? money?.currencyMark;
+    if (currencyMark) this.currencyMarks.add(currencyMark);
 
     const date = this.parseDate(row.purchasedAt);
     if (date?.kind !== 'ordered') return;

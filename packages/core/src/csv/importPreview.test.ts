@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { previewText } from '../../test/previewText';
 import { getFineOzt } from '../common/weight';
@@ -54,10 +54,13 @@ describe('conventions', () => {
     expect(await readRow({ 'Total cost': '$800' }, { currency })).toMatchObject({ costCurrency });
   });
 
-  it('gives an unmarked price the only currency in the file', async () => {
-    const { holdings } = await previewRows([{}, { 'Total cost': '£900' }]);
-    expect(holdings[0].costCurrency).toBe('GBP');
-  });
+  it.each([{ 'Total cost': '£900' }, { Currency: 'GBP' }])(
+    'gives an unmarked price the only currency, from %o',
+    async (markedRow) => {
+      const { holdings } = await previewRows([{ Currency: '' }, markedRow]);
+      expect(holdings[0].costCurrency).toBe('GBP');
+    },
+  );
 });
 
 describe.each([
@@ -96,6 +99,12 @@ describe('rows', () => {
     expect([...holdings, ...rowErrors]).toEqual([]);
   });
 
+  it('still asks about a date whose first reading is in the future', async () => {
+    vi.setSystemTime('2024-03-15T12:00:00');
+    onTestFinished(() => vi.useRealTimers());
+    expect(await previewRows([{ Date: '03/04/2024' }])).toMatchObject({ questionKinds: ['dateOrder'], rowErrors: [] });
+  });
+
   it('asks nothing about a row that is rejected anyway', async () => {
     const { questions } = await previewRows([{ Weight: '10', Purity: '40%' }]);
     expect(questions).toEqual([]);
@@ -108,6 +117,7 @@ describe('rows', () => {
     [{ 'Total cost': 'CHF 800' }, /USD, EUR/],
     [{ 'Total cost': '€800', Currency: 'USD' }, /two different currencies/],
     [{ Date: '2023-02-29' }, /date "2023-02-29"/],
+    [{ Date: '2999-01-01' }, /in the future/],
     [{ Sold: 'yes' }, /No longer held/],
     [{ Name: 'x'.repeat(121) }, /Name: .*120/],
   ])('rejects %o with its cause', async (overrides, expectedMessage) => {

@@ -56,7 +56,7 @@ export async function previewImport(
   }
 
   const questions = new QuestionLog(answers);
-  const context = createRowContext(sheet, { mapping, memberCurrency: currency, conventions, questions });
+  const context = createRowContext(sheet, { mapping, userCurrency: currency, conventions, questions });
   const rows: PreviewRow[] = [];
   const rowErrors: RowError[] = [];
 

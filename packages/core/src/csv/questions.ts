@@ -45,6 +45,11 @@ export class QuestionLog {
     return answer ?? options[0] ?? QUESTION_ANSWERS[kind][0];
   }
 
+  /** True when the current row was read with a provisional answer to this question. */
+  isAwaitingAnswer(kind: QuestionKind): boolean {
+    return this.rowQuestions.some((question) => question.kind === kind && question.answer === null);
+  }
+
   /**
    * Files the current row's questions, and returns whether they are all answered. A rejected row raises no new
    * question, since no answer would import it.

@@ -26,8 +26,8 @@ function mergeCurrencyMarks(first: CurrencyMark | null, second: CurrencyMark | n
 }
 
 function readCurrency(row: RowCells, field: CostField, cellMark: CurrencyMark | null, context: RowContext): Currency {
-  const { memberCurrency, conventions, headers } = context;
-  const columnMark = row.currency ? (context.parseCurrencyMark(row.currency) ?? 'unsupported') : null;
+  const { userCurrency, conventions, headers } = context;
+  const columnMark = row.currency ? (conventions.parseCurrencyMark(row.currency) ?? 'unsupported') : null;
   let mark = mergeCurrencyMarks(cellMark, columnMark ?? headers[field]?.currencyMark ?? null);
   if (!mark) {
     const fileMarks = conventions.getCurrencyMarks();
@@ -36,8 +36,8 @@ function readCurrency(row: RowCells, field: CostField, cellMark: CurrencyMark | 
     mark = fileMarks.length === 1 ? (fileMarks[0] ?? null) : null;
   }
   if (mark === 'unsupported') throw new RowRejection(`The cost isn't in one of ${CURRENCIES.join(', ')}.`);
-  if (mark === 'dollar') return DOLLAR_CURRENCIES.includes(memberCurrency) ? memberCurrency : 'USD';
-  return mark ?? memberCurrency;
+  if (mark === 'dollar') return DOLLAR_CURRENCIES.includes(userCurrency) ? userCurrency : 'USD';
+  return mark ?? userCurrency;
 }
 
 function readCostBasis(field: CostField, cell: string, { format, questions }: RowContext): CostBasis {

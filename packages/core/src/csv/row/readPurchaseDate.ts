@@ -4,8 +4,7 @@ import type { RowContext } from './rowContext';
 import { DATE_ORDERS } from '../cells/date';
 import { quoteCell, RowRejection } from '../importErrors';
 
-export function readPurchaseDate(cell: string, { conventions, questions }: RowContext): CalendarDate | null {
-  if (!cell) return null;
+function resolveDate(cell: string, { conventions, questions }: RowContext): CalendarDate | null {
   const date = conventions.parseDate(cell);
   if (!date) throw new RowRejection(`The date ${quoteCell(cell)} isn't a valid date.`);
   if (date.kind === 'exact') return date.date;
@@ -24,5 +23,15 @@ export function readPurchaseDate(cell: string, { conventions, questions }: RowCo
   const isAmbiguous = orders.some((order) => readings[order] !== readings[firstOrder]);
   const purchasedAt = readings[isAmbiguous ? questions.getAnswer('dateOrder', cell, orders) : firstOrder];
   if (!purchasedAt) throw new RowRejection(`The date ${quoteCell(cell)} isn't valid in the order you chose.`);
+  return purchasedAt;
+}
+
+export function readPurchaseDate(cell: string, context: RowContext): CalendarDate | null {
+  const purchasedAt = cell ? resolveDate(cell, context) : null;
+  // An export may come from a time zone where it is already tomorrow.
+  const isFuture = purchasedAt && purchasedAt > context.today && context.format !== 'fineweight';
+  if (isFuture && !context.questions.isAwaitingAnswer('dateOrder')) {
+    throw new RowRejection(`The date ${quoteCell(cell)} is in the future.`);
+  }
   return purchasedAt;
 }

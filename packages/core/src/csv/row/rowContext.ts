@@ -1,7 +1,7 @@
 import type { CatalogProduct } from '../../catalog/catalog';
+import type { CalendarDate } from '../../common/calendarDate';
 import type { Currency } from '../../common/currency';
 import type { Metal, ProductForm } from '../../common/metal';
-import type { CurrencyMark } from '../cells/money';
 import type { NumberReadings } from '../cells/number';
 import type { SheetUnit } from '../cells/weight';
 import type { ColumnField, ColumnHeader, ColumnMapping } from '../columns';
@@ -11,8 +11,8 @@ import type { Sheet, SheetFormat } from '../sheet';
 
 import { z } from 'zod';
 
+import { toCalendarDate } from '../../common/calendarDate';
 import { holdingFieldsSchema } from '../../portfolio/holding';
-import { parseCurrencyMark } from '../cells/money';
 import { findCatalogProducts, findForm, findMetals } from '../cells/product';
 import { findPurity } from '../cells/purity';
 import { parseWeightUnit } from '../cells/weight';
@@ -29,7 +29,8 @@ export interface RowContext {
   headers: Partial<Record<ColumnField, ColumnHeader>>;
   /** No column is the quantity, but one that is not used holds only small whole numbers and may be it. */
   hasUnmappedCounts: boolean;
-  memberCurrency: Currency;
+  userCurrency: Currency;
+  today: CalendarDate;
   conventions: SheetConventions;
   questions: QuestionLog;
   /** The schema of the form and the server, compiled by zod because it runs once for every row. */
@@ -39,7 +40,6 @@ export interface RowContext {
   findPurity: (text: string) => string | null;
   findCatalogProducts: (catalogWords: string) => CatalogProduct[];
   parseWeightUnit: (text: string) => SheetUnit | null;
-  parseCurrencyMark: (text: string) => CurrencyMark | null;
 }
 
 function hasUnmappedCounts({ headerCells, rows }: Sheet, mapping: ColumnMapping): boolean {
@@ -52,7 +52,7 @@ function hasUnmappedCounts({ headerCells, rows }: Sheet, mapping: ColumnMapping)
 
 export function createRowContext(
   sheet: Sheet,
-  parts: Pick<RowContext, 'mapping' | 'memberCurrency' | 'conventions' | 'questions'>,
+  parts: Pick<RowContext, 'mapping' | 'userCurrency' | 'conventions' | 'questions'>,
 ): RowContext {
   const { format, headerCells } = sheet;
   const headerEntries = Object.entries(parts.mapping).map(([field, index]) => [
@@ -65,13 +65,13 @@ export function createRowContext(
     headerCells,
     headers: Object.fromEntries(headerEntries),
     hasUnmappedCounts: parts.mapping.quantity === undefined && hasUnmappedCounts(sheet, parts.mapping),
+    today: toCalendarDate(Date.now()),
     holdingSchema: z.compile(holdingFieldsSchema),
     findMetals: memoizeByText(findMetals),
     findForm: memoizeByText(findForm),
     findPurity: memoizeByText(findPurity),
     findCatalogProducts: memoizeByText(findCatalogProducts),
     parseWeightUnit: memoizeByText(parseWeightUnit),
-    parseCurrencyMark: memoizeByText(parseCurrencyMark),
   };
 }
 

@@ -7,6 +7,7 @@ import { METAL_LABELS } from '@fineweight/core/common/metal';
 import { getMetalTotals } from '@fineweight/core/portfolio/totals';
 import { FactStrip } from '../../../ui/Facts';
 import { formatFineOzt, formatMoney } from '../../../ui/formatNumber';
+import { Column } from '../../../ui/Stack';
 import { useCurrency } from '../../auth/session';
 import { usePortfolioValuation } from '../../portfolio/usePortfolioValuation';
 
@@ -19,13 +20,19 @@ export function ImportTotals({ rows }: ImportTotalsProps): ReactNode {
   const currency = useCurrency();
   const totals = useMemo(() => getMetalTotals(rows.map(({ fields }) => fields)), [rows]);
   const { melt, cost, metals } = usePortfolioValuation(totals);
+  const moneyFacts = [
+    { label: 'Melt value', value: formatMoney(melt, currency) },
+    { label: 'Cost', value: formatMoney(cost, currency) },
+  ];
+  const metalFacts = metals.map(({ metal, fineOzt }) => ({
+    label: METAL_LABELS[metal],
+    value: formatFineOzt(fineOzt),
+  }));
+  if (metalFacts.length === 1) return <FactStrip facts={[...moneyFacts, ...metalFacts]} />;
   return (
-    <FactStrip
-      facts={[
-        { label: 'Melt value', value: formatMoney(melt, currency) },
-        { label: 'Cost', value: formatMoney(cost, currency) },
-        ...metals.map(({ metal, fineOzt }) => ({ label: METAL_LABELS[metal], value: formatFineOzt(fineOzt) })),
-      ]}
-    />
+    <Column gap="sm">
+      <FactStrip facts={moneyFacts} />
+      <FactStrip facts={metalFacts} />
+    </Column>
   );
 }
