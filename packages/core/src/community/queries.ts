@@ -23,5 +23,5 @@ export function createAuthorPostsQuery(authorId: string): QuerySpec<Post> {
 }
 
 export function createCommentsQuery(postId: string): QuerySpec<PostComment> {
-  return { path: getCommentsPath(postId), orderBy: [['createdAt', 'desc']], limit: COMMENTS_PAGE_SIZE };
+  return { path: getCommentsPath(postId), orderBy: [['createdAt', 'asc']], limit: COMMENTS_PAGE_SIZE };
 }

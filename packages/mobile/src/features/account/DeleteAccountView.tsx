@@ -95,7 +95,7 @@ export function DeleteAccountView({
           tone="warning"
           icon={CreditCard}
           title="This doesn't cancel Premium"
-          message="If you subscribe, cancel in the App Store or Google Play, or the store keeps billing you."
+          message="If you subscribe, cancel in the store where you bought it, or the store keeps billing you."
         >
           <TextButton label="Manage subscription" color="warning" onPress={onManageSubscription} />
         </Notice>

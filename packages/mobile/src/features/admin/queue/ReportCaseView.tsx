@@ -7,7 +7,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { REPORT_TARGET_NOUNS } from '@fineweight/core/admin/report';
-import { MAX_POST_PHOTOS } from '@fineweight/core/community/post';
 import { getReadyData } from '../../../services/backend/remoteData';
 import { Button, TextButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -20,7 +19,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { ListSkeleton } from '../../../ui/Skeleton';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { PostPhotos } from '../../community/PostPhotos';
+import { PhotoCarousel } from '../../photos/PhotoCarousel';
 import { MemberRow } from '../MemberRow';
 import { ReportRow } from './ReportRow';
 
@@ -47,7 +46,7 @@ export function ReportCaseView({
           <Card gap="sm">
             {content.title ? <Text variant="bodyStrong">{content.title}</Text> : null}
             {content.body ? <Text selectable>{content.body}</Text> : null}
-            <PostPhotos photoUrls={content.photoUrls.slice(0, MAX_POST_PHOTOS)} />
+            <PhotoCarousel urls={content.photoUrls} />
           </Card>
           <Row gap="md" justify="space-between">
             <Text variant="secondary" color="textMuted">

@@ -10,7 +10,7 @@ import { SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { PostCounters } from '../PostCounters';
 import { PostHeader } from '../PostHeader';
-import { PostPhotos } from '../PostPhotos';
+import { PostPhotos } from './PostPhotos';
 
 const MAX_BODY_LINES = 6;
 

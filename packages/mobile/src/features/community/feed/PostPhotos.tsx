@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { StyleSheet } from 'react-native';
 
-import { Row } from '../../ui/Stack';
-import { RADIUS } from '../../ui/theme';
-import { Photo } from '../photos/Photo';
+import { Row } from '../../../ui/Stack';
+import { RADIUS } from '../../../ui/theme';
+import { Photo } from '../../photos/Photo';
 
 export interface PostPhotosProps {
   photoUrls: string[];
@@ -13,16 +13,11 @@ export interface PostPhotosProps {
 /** One photo at full width, or several side by side. */
 export function PostPhotos({ photoUrls }: PostPhotosProps): ReactNode {
   if (photoUrls.length === 0) return null;
-  const isSingle = photoUrls.length === 1;
+  const photoStyle = photoUrls.length === 1 ? styles.singlePhoto : styles.squarePhoto;
   return (
     <Row gap="xs" style={styles.row}>
       {photoUrls.map((url) => (
-        <Photo
-          key={url}
-          url={url}
-          rendition={isSingle ? 'full' : 'thumbnail'}
-          style={isSingle ? styles.singlePhoto : styles.squarePhoto}
-        />
+        <Photo key={url} url={url} rendition="thumbnail" style={photoStyle} />
       ))}
     </Row>
   );
