@@ -8,6 +8,7 @@ test('acceptance 11: a wish is shown to another member on the profile', async ({
   await addListings(seller.uid, [{ title: `Maple ${word}` }]);
   await signIn(page, seller);
   await openTab(page, 'More');
+  await tapButton(page, /Favorites/);
   await tapButton(page, /Wish list/);
   await tapButton(page, 'Add a wish');
   await fillFields(page, { 'Looking for': 'Shield back Sovereigns', 'Max price (USD)': '1,200' });

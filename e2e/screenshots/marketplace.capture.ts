@@ -1,3 +1,4 @@
+import { storeSamplePhoto } from '../../packages/functions/dev/seed/samplePhotos';
 import { TEST_LOGINS } from '../../packages/functions/dev/testLogins';
 import {
   expect,
@@ -85,7 +86,9 @@ test('selling', async ({ page }) => {
 test('a hidden listing with a long title and a nine-digit price', async ({ page }) => {
   const member = await createMember();
   const title = 'Commemorative high-relief proof set from the estate collection, second strike';
-  const hidden = { status: 'hidden', statusReason: 'reports' };
+  const picture = { metal: 'gold', form: 'coin', label: 'Proof' } as const;
+  const photoUrl = await storeSamplePhoto({ uid: member.uid, documentPath: 'listings/hidden', ...picture });
+  const hidden = { status: 'hidden', statusReason: 'reports', photoUrls: [photoUrl] };
   await addListings(member.uid, [
     { title, quantity: 900, weightUnit: 'kg', askPrice: '123456789.12', ...hidden },
     { title: 'Sold Maple', status: 'sold' },

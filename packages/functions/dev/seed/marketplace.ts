@@ -28,6 +28,11 @@ const SALE_DESCRIPTIONS = [
 ];
 const TRADE_DESCRIPTION = 'Looking to swap for gold of about the same melt value. See my wish list for ideas.';
 
+/** A variant modulo 3 selects a picture of one, two or three pieces, and modulo 4 its backdrop. */
+function getPictureVariant(index: number, quantity: number): number {
+  return index * 3 + Math.min(quantity, 3) - 1;
+}
+
 function findProduct(productId: string): CatalogProduct {
   const product = CATALOG.find(({ id }) => id === productId);
   if (!product) throw new Error(`The catalog has no product with id ${productId}.`);
@@ -51,7 +56,7 @@ function createSampleFields(
 }
 
 async function createSampleListing(sample: SampleListing, index: number, prices: MarketPrices): Promise<Listing> {
-  const [{ uid, displayName, role }, productId, , , , options] = sample;
+  const [{ uid, displayName, role }, productId, , quantity, , options] = sample;
   const { metal, form, name } = findProduct(productId);
   const id = getSampleId(`listing/${index}`);
   const photoUrls = await Promise.all(
@@ -62,7 +67,7 @@ async function createSampleListing(sample: SampleListing, index: number, prices:
         metal,
         form,
         label: name.replace(/ \(.*\)/, ''),
-        variant: index + photoIndex,
+        variant: getPictureVariant(index + photoIndex, quantity),
       }),
     ),
   );

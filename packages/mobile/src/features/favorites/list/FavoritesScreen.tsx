@@ -47,6 +47,7 @@ export function FavoritesScreen(): ReactNode {
     <FavoritesView
       favorites={holdings ? favorites : { status: 'loading' }}
       renderFavorite={renderFavorite}
+      onOpenWishList={() => navigation.navigate('WishList')}
       onBrowse={{
         listing: () => navigation.popTo('Tabs', { screen: 'Marketplace' }),
         dealer: () => navigation.navigate('Dealers'),

@@ -2,12 +2,14 @@ import type { Favorite, FavoriteTargetType } from '@fineweight/core/favorites/fa
 import type { ReactNode } from 'react';
 import type { RemoteData } from '../../../services/backend/remoteData';
 
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { ListRow } from '../../../ui/ListRow';
 import { toOptions } from '../../../ui/option';
 import { List } from '../../../ui/PagedList';
 import { OfflineBanner, RemoteContent } from '../../../ui/RemoteContent';
@@ -40,9 +42,10 @@ export interface FavoritesViewProps {
   favorites: RemoteData<Favorite[]>;
   renderFavorite: (favorite: Favorite) => ReactNode;
   onBrowse: Record<FavoriteTargetType, () => void>;
+  onOpenWishList: () => void;
 }
 
-export function FavoritesView({ favorites, renderFavorite, onBrowse }: FavoritesViewProps): ReactNode {
+export function FavoritesView({ favorites, renderFavorite, onBrowse, onOpenWishList }: FavoritesViewProps): ReactNode {
   const [segment, setSegment] = useState<FavoriteTargetType>('listing');
   const { title, message, actionLabel } = EMPTY_TEXTS[segment];
   const empty = (
@@ -52,6 +55,12 @@ export function FavoritesView({ favorites, renderFavorite, onBrowse }: Favorites
   );
   return (
     <Screen title="Favorites" layout="fixed" banner={<OfflineBanner remote={favorites} />}>
+      <ListRow
+        icon={Binoculars}
+        title="Wish list"
+        subtitle="Tell members what you're looking for"
+        onPress={onOpenWishList}
+      />
       <Column inset style={styles.segments}>
         <SegmentedControl label="Favorites" options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
       </Column>
@@ -69,4 +78,4 @@ export function FavoritesView({ favorites, renderFavorite, onBrowse }: Favorites
   );
 }
 
-const styles = StyleSheet.create({ segments: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ segments: { paddingBottom: SPACING.xs, paddingTop: SPACING.md } });

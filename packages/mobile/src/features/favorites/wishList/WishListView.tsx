@@ -2,8 +2,8 @@ import type { WishItem } from '@fineweight/core/favorites/wishItem';
 import type { ReactNode } from 'react';
 import type { RemoteData } from '../../../services/backend/remoteData';
 
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { MAX_WISH_ITEMS } from '@fineweight/core/favorites/wishItem';
 import { getReadyData } from '../../../services/backend/remoteData';
@@ -30,7 +30,7 @@ export function WishListView({ wishes, onAddWish, onEditWish, onOpenProfile }: W
     if (items.length === 0) {
       return (
         <EmptyState
-          icon={Sparkles}
+          icon={Binoculars}
           title="What are you hunting for?"
           message="Other members see your wish list on your profile, and we tell you when a new listing matches."
         />

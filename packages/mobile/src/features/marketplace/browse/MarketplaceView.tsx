@@ -32,6 +32,8 @@ export function MarketplaceView({
   onOpenDealers,
   onOpenMyListings,
 }: MarketplaceViewProps): ReactNode {
+  // A new sort or filter starts at the top, also when its results are cached.
+  const listKey = JSON.stringify({ ...criteria, text: '' });
   const isFiltered = criteria.text.trim() !== '' || criteria.metal !== null || countFilters(criteria) > 0;
   const empty = isFiltered ? (
     <EmptyState icon={SearchX} title="No matching listings" message="Try fewer words, or widen your filters.">
@@ -58,7 +60,7 @@ export function MarketplaceView({
     <Screen kind="tab" title="Marketplace" layout="fixed" actions={actions} banner={<OfflineBanner remote={results} />}>
       <SearchControls criteria={criteria} onChangeCriteria={onChangeCriteria} />
       <RemoteContent remote={results} skeleton={<ListingGridSkeleton cardCount={6} />}>
-        {(pages) => <PagedListingGrid pages={pages} empty={empty} />}
+        {(pages) => <PagedListingGrid key={listKey} pages={pages} empty={empty} />}
       </RemoteContent>
     </Screen>
   );

@@ -12,8 +12,10 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../ui/Button';
 import { OfflineBanner } from '../../../ui/RemoteContent';
 import { Screen } from '../../../ui/Screen';
+import { SectionHeader } from '../../../ui/SectionHeader';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme';
 import { FavoriteButton } from '../../favorites/FavoriteButton';
 import { PhotoCarousel } from '../../photos/PhotoCarousel';
 import { ListingFacts, ListingHeadline } from './ListingFacts';
@@ -95,6 +97,9 @@ export function ListingDetailView({
           ) : null}
         </Column>
         <SellerSection listedSeller={listing.seller} wishes={ownerActions ? [] : wishes} {...sellerProps} />
+      </Column>
+      <Column style={styles.details}>
+        <SectionHeader title="Details" />
         <Column inset>
           <ListingFacts listing={listing} />
         </Column>
@@ -103,4 +108,4 @@ export function ListingDetailView({
   );
 }
 
-const styles = StyleSheet.create({ carousel: { aspectRatio: 1.5, borderRadius: 0 } });
+const styles = StyleSheet.create({ carousel: { borderRadius: 0 }, details: { paddingTop: SPACING.sm } });

@@ -1,6 +1,6 @@
 import type { ListingFormValues } from '@fineweight/core/marketplace/listingForm';
 
-import { atom, useStore } from 'jotai';
+import { useStore } from 'jotai';
 import { z } from 'zod';
 
 import { idSchema } from '@fineweight/core/common/id';
@@ -37,8 +37,3 @@ export function useListingDraft(holdingId: string | undefined): ListingDraftStor
     deleteDraft: () => store.set(listingDraftsAtom, ({ [key]: _deletedDraft, ...otherDrafts }) => otherDrafts),
   };
 }
-
-/** The photos that drafts name. Their local files must be kept. */
-export const draftPhotoUrisAtom = atom((get) =>
-  Object.values(get(listingDraftsAtom)).flatMap(({ values }) => values.photoUrls),
-);
