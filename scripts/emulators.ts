@@ -11,7 +11,6 @@ import { requireCommand, requireFirebaseCli, requireFreePorts } from './prerequi
 
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 500;
-const INSPECTOR_PORT = 9329;
 const LOG_FILE = 'emulators.log';
 
 const CLI_ENVIRONMENT = {
@@ -44,7 +43,7 @@ export async function startEmulators(dataDirectory?: string): Promise<RunningEmu
   await Promise.all([
     requireCommand('java', '-version', 'Java is missing. The Firestore emulator needs Java 17 or later.'),
     requireFirebaseCli(),
-    requireFreePorts({ ...EMULATOR_PORTS, inspector: INSPECTOR_PORT }),
+    requireFreePorts(EMULATOR_PORTS),
   ]);
   await execa('tsx', ['packages/functions/scripts/build.ts', 'dev'], { preferLocal: true, stdio: 'inherit' });
 
@@ -53,8 +52,6 @@ export async function startEmulators(dataDirectory?: string): Promise<RunningEmu
     '--only=auth,firestore,functions',
     '--config=firebase.dev.json',
     `--project=${EMULATOR_PROJECT_ID}`,
-    // Runs all functions in one process. The default is one process, and one cold start, for each function.
-    `--inspect-functions=${INSPECTOR_PORT}`,
     ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
   ];
   // A separate process group receives one SIGINT, from `stop`. A second one would skip the export.

@@ -11,6 +11,7 @@ export const EMULATOR_PORTS = {
   functions: firebaseConfig.emulators.functions.port,
 };
 
+/** The base URL of the dev entry's functions, which are all served through its `routeRequest`. */
 export function getEmulatorFunctionsUrl(host: string = EMULATOR_HOST): string {
-  return `http://${host}:${EMULATOR_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
+  return `http://${host}:${EMULATOR_PORTS.functions}/${EMULATOR_PROJECT_ID}/us-central1/routeRequest`;
 }
