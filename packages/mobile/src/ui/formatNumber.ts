@@ -1,6 +1,7 @@
 import type { Currency } from '@fineweight/core/common/currency';
 import type { DecimalValue } from '@fineweight/core/common/decimal';
 import type { DecimalSeparator } from '@fineweight/core/common/decimalInput';
+import type { MetalContent } from '@fineweight/core/common/weight';
 
 import { Decimal } from '@fineweight/core/common/decimal';
 
@@ -58,6 +59,11 @@ export function formatSignedPercent(percent: DecimalValue, decimalPlaces = 2): s
 
 export function formatFineOzt(fineOzt: DecimalValue): string {
   return `${formatNumber(fineOzt, 3)} ozt`;
+}
+
+/** "4 × 33.93 g". */
+export function formatPieces({ quantity, unitWeight, weightUnit }: Omit<MetalContent, 'purity'>): string {
+  return `${formatNumber(quantity)} × ${formatExactNumber(unitWeight)} ${weightUnit}`;
 }
 
 /** "1 holding", "1,200 holdings". */

@@ -1,6 +1,7 @@
 import type { Currency } from '@fineweight/core/common/currency';
 import type { Metal, ProductForm } from '@fineweight/core/common/metal';
 
+import { CURRENCIES } from '@fineweight/core/common/currency';
 import { METAL_LABELS, PRODUCT_FORM_LABELS } from '@fineweight/core/common/metal';
 
 export interface Option<Value> {
@@ -23,6 +24,12 @@ export const CURRENCY_OPTIONS = toOptions<Currency>({
   CAD: 'Canadian dollar (CAD)',
   AUD: 'Australian dollar (AUD)',
 });
+
+/** For a narrow field beside an amount. */
+export const CURRENCY_CODE_OPTIONS: Option<Currency>[] = CURRENCIES.map((currency) => ({
+  value: currency,
+  label: currency,
+}));
 
 /** The props of a control that selects one of `options`. `label` is its accessible name. */
 export interface ChoiceProps<Value> {

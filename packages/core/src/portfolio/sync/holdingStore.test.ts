@@ -79,7 +79,7 @@ describe('HoldingStore', () => {
   it('writes nothing after it is closed', async () => {
     await store.close();
     entries.clear();
-    await store.applyChangePage(0, []);
+    await store.deleteHolding(HOLDING_ID);
     expect(entries.size).toBe(0);
   });
 

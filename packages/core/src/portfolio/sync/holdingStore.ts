@@ -131,6 +131,7 @@ export class HoldingStore {
 
   /** Stores the changes that follow `afterRevision`. The cursor advances only when no earlier page is missing. */
   applyChangePage(afterRevision: number, records: HoldingRecord[]): Promise<void> {
+    if (records.length === 0) return Promise.resolve();
     const lastRevision = Math.max(afterRevision, ...records.map(({ revision }) => revision));
     return this.commitChange(({ cursor }) => ({
       records,

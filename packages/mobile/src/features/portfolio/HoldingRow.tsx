@@ -5,7 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet } from 'react-native';
 
 import { valueHolding } from '@fineweight/core/portfolio/valuation';
-import { formatExactNumber, formatFineOzt, formatNumber, formatSignedPercent } from '../../ui/formatNumber';
+import { formatFineOzt, formatPieces, formatSignedPercent } from '../../ui/formatNumber';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -28,8 +28,8 @@ export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
   const { colors } = useTheme();
   const { maskText, formatBalance } = useBalanceFormat();
   const { fineOzt, melt, gainPercent } = valueHolding(holding, useCurrency(), useMarketPrices());
-  const { id, name, metal, form, quantity, unitWeight, weightUnit, syncState } = holding;
-  const contentText = `${formatNumber(quantity)} × ${formatExactNumber(unitWeight)} ${weightUnit} · ${formatFineOzt(fineOzt)}`;
+  const { id, name, metal, form, syncState } = holding;
+  const contentText = `${formatPieces(holding)} · ${formatFineOzt(fineOzt)}`;
 
   return (
     <Touchable onPress={() => onPress(id)} style={[styles.row, { borderColor: colors.border }]}>

@@ -1,17 +1,17 @@
 import type { HoldingRecord } from '@fineweight/core/portfolio/holding';
 import type { ReactNode } from 'react';
+import type { ChangeFeed } from '../../services/backend/useChangeFeed';
 
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { syncHoldingsContract } from '@fineweight/core/portfolio/contracts';
 import { createHoldingChangesQuery } from '@fineweight/core/portfolio/queries';
 import { getRejectedHoldingIds } from '@fineweight/core/portfolio/sync/mutationQueue';
-import { subscribeToQuery } from '../../services/backend/subscriptions';
 import { useCallable } from '../../services/backend/useCallable';
+import { useChangeFeed } from '../../services/backend/useChangeFeed';
 import { useRetryTimer } from '../../services/backend/useRetryTimer';
 import { useIsOnline } from '../../services/connectivity/isOnline';
-import { useServices } from '../../services/services';
 import { showToast } from '../../ui/toast';
 import { useSession } from '../auth/session';
 import { useUploadHoldingPhotos } from '../photos/useUploadHoldingPhotos';
@@ -24,35 +24,20 @@ function announceSuperseded({ name, isDeleted }: HoldingRecord): void {
   showToast(`${name} ${outcome}.`, { type: 'info' });
 }
 
-/** Downloads the holdings that changed after the cursor, one page at a time, then keeps listening. */
-function useChangeFeed(): void {
-  const { firestore } = useServices().backend;
+function useChangeDownload(): void {
   const { uid } = useSession();
   const store = useHoldingStore();
+  // Reading the mirror can reset the cursor, so the download waits for it.
   const isMirrorLoaded = useHoldingSnapshot().holdings !== null;
-  const { retryCount, scheduleRetry } = useRetryTimer();
-
-  useEffect(() => {
-    if (!isMirrorLoaded) return;
-    let unsubscribe: () => void;
-
-    function subscribeAfter(revision: number): void {
-      const spec = createHoldingChangesQuery(uid, revision);
-      unsubscribe = subscribeToQuery(firestore, spec, {
-        onData(records) {
-          if (records.length > 0) store.applyChangePage(revision, records).catch(scheduleRetry);
-          const lastOfFullPage = records[spec.limit - 1];
-          if (!lastOfFullPage) return;
-          unsubscribe();
-          subscribeAfter(lastOfFullPage.revision);
-        },
-        onError: scheduleRetry,
-      });
-    }
-
-    subscribeAfter(store.getSnapshot().cursor);
-    return () => unsubscribe();
-  }, [firestore, isMirrorLoaded, retryCount, scheduleRetry, store, uid]);
+  const feed = useMemo<ChangeFeed<HoldingRecord>>(
+    () => ({
+      getCursor: () => store.getSnapshot().cursor,
+      createQuery: (afterRevision) => createHoldingChangesQuery(uid, afterRevision),
+      storePage: (afterRevision, records) => store.applyChangePage(afterRevision, records),
+    }),
+    [store, uid],
+  );
+  useChangeFeed(isMirrorLoaded ? feed : null);
 }
 
 function useQueueUpload(): void {
@@ -87,7 +72,7 @@ function useLimitRetry(): void {
 }
 
 export function HoldingSync(): ReactNode {
-  useChangeFeed();
+  useChangeDownload();
   useQueueUpload();
   useLimitRetry();
   return null;

@@ -8,12 +8,13 @@ import { getRejectedHoldingIds } from '@fineweight/core/portfolio/sync/mutationQ
 import { useIsOnline } from '../../services/connectivity/isOnline';
 import { formatCount } from '../../ui/formatNumber';
 import { Notice } from '../../ui/Notice';
+import { SuspensionNotice } from '../admin/SuspensionNotice';
 
 export interface SyncBannerProps {
   queue: QueueEntry[];
 }
 
-/** Says that the user is offline, or that the server refused some holdings. */
+/** Says why changes are not syncing: no connection, refused holdings or a suspended account. */
 export function SyncBanner({ queue }: SyncBannerProps): ReactNode {
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -21,7 +22,7 @@ export function SyncBanner({ queue }: SyncBannerProps): ReactNode {
     return <Notice isBanner tone="warning" icon={WifiOff} message={`You're offline.${queueText}`} />;
   }
   const rejectedCount = getRejectedHoldingIds(queue).size;
-  if (rejectedCount === 0) return null;
+  if (rejectedCount === 0) return <SuspensionNotice />;
   return (
     <Notice
       isBanner

@@ -16,10 +16,9 @@ import { Card } from '../../../ui/Card';
 import { FactStrip, FactTable } from '../../../ui/Facts';
 import { formatCalendarDate } from '../../../ui/formatDate';
 import { formatExactNumber, formatMoney, formatNumber } from '../../../ui/formatNumber';
-import { MetalArt } from '../../../ui/MetalArt';
+import { ItemHeading } from '../../../ui/ItemHeading';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useCurrency } from '../../auth/session';
 import { useMarketPrices } from '../../markets/marketPrices';
@@ -60,7 +59,7 @@ export function HoldingDetailView({
   const prices = useMarketPrices();
   const { maskText, formatWeight } = useBalanceFormat();
   const valuation = valueHolding(holding, currency, prices);
-  const { name, metal, form, year, mint, quantity, purchasedAt, notes, syncState } = holding;
+  const { metal, form, year, mint, quantity, purchasedAt, notes, syncState } = holding;
   const isSending = useIsOnline() && syncState === 'pending';
 
   return (
@@ -75,17 +74,10 @@ export function HoldingDetailView({
       footer={<Button fill label="Edit" icon={Pencil} onPress={onEdit} />}
     >
       {syncState && !isSending && <Notice {...SYNC_NOTICES[syncState]} />}
-      <Row gap="lg">
-        <MetalArt metal={metal} form={form} size={64} />
-        <Column fill>
-          <Text role="heading" variant="header">
-            {name}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {[METAL_LABELS[metal], PRODUCT_FORM_LABELS[form], year].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-      </Row>
+      <ItemHeading
+        item={holding}
+        subtitle={[METAL_LABELS[metal], PRODUCT_FORM_LABELS[form], year].filter(Boolean).join(' · ')}
+      />
       <MeltHeadline valuation={valuation} />
       <FactStrip
         facts={[

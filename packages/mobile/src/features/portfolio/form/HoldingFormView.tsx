@@ -6,7 +6,6 @@ import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { toCalendarDate } from '@fineweight/core/common/calendarDate';
-import { CURRENCIES } from '@fineweight/core/common/currency';
 import { MAX_HOLDING_PHOTOS } from '@fineweight/core/portfolio/holding';
 import { createHoldingFormSchema, toHoldingFormValues } from '@fineweight/core/portfolio/holdingForm';
 import { Button } from '../../../ui/Button';
@@ -16,7 +15,7 @@ import { useDiscardGuard } from '../../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
 import { ErrorNotice } from '../../../ui/Notice';
-import { toOptions } from '../../../ui/option';
+import { CURRENCY_CODE_OPTIONS, toOptions } from '../../../ui/option';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stack';
 import { useNow } from '../../../ui/useNow';
@@ -27,7 +26,6 @@ import { HoldingPreview } from './HoldingPreview';
 import { MetalContentFields } from './MetalContentFields';
 
 const COST_BASIS_OPTIONS = toOptions<CostBasis>({ perUnit: 'Per unit', total: 'Total' });
-const COST_CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 const holdingFormSchema = createHoldingFormSchema(DECIMAL_SEPARATOR);
 
@@ -63,7 +61,7 @@ export function HoldingFormView({ title, initialFields, onSave }: HoldingFormVie
           <FormSegmentedField fill name="costBasis" label="Cost is" options={COST_BASIS_OPTIONS} />
         </FieldRow>
         <FieldRow>
-          <FormSelectField fill name="costCurrency" label="Paid in" options={COST_CURRENCY_OPTIONS} />
+          <FormSelectField fill name="costCurrency" label="Paid in" options={CURRENCY_CODE_OPTIONS} />
           <FormDateField fill isOptional name="purchasedAt" label="Purchased" maximumDate={today} />
         </FieldRow>
         <FieldRow>
