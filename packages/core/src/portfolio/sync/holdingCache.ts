@@ -10,9 +10,10 @@ import { metalTotalsSchema } from '../totals';
 
 const FORMAT_VERSION = 1;
 
-/** A record's shard is the first two hex digits of its id. Android cannot read a stored value above about 2 MB. */
-const SHARD_NAMES = Array.from({ length: 256 }, (_, index) => index.toString(16).padStart(2, '0'));
-const SHARDS_PER_READ = 32;
+/** Android cannot read a stored value above about 2 MB. A record with the longest notes takes about 8 KB. */
+const RECORDS_PER_SHARD = 200;
+const SHARD_NAME_PREFIX = 'shard/';
+const SHARDS_PER_READ = 5;
 
 export interface CacheHeader {
   /** The highest revision downloaded. Every change up to it is in the mirror. */
@@ -24,8 +25,7 @@ export interface CacheHeader {
 export interface CacheUpdate {
   header: CacheHeader;
   queue: QueueEntry[];
-  records: ReadonlyMap<string, HoldingRecord>;
-  changedIds: string[];
+  changedRecords: HoldingRecord[];
 }
 
 // These check the structure only. The fields were validated before they were stored.
@@ -40,13 +40,36 @@ const headerSchema = z.object({
 });
 const queueSchema = z.array(z.looseObject({ mutation: z.looseObject({ id: z.string(), holdingId: z.string() }) }));
 
-function getShardName(holdingId: string): string {
-  return holdingId.slice(0, 2).toLowerCase();
+/** Records by id. */
+type Shard = Map<string, HoldingRecord>;
+
+/** A corrupt value gives an empty shard. */
+function parseShard(value: unknown): Shard {
+  const records = Array.isArray(value) ? (value as HoldingRecord[]).filter((record) => record?.id) : [];
+  return new Map(records.map((record) => [record.id, record]));
 }
 
-/** One user's mirror, queue and summary in device storage. */
+/** Returns `shards` with a modified copy in place of each one that receives a record. */
+function addRecords(shards: Shard[], records: HoldingRecord[]): Shard[] {
+  const nextShards = [...shards];
+  for (const record of records) {
+    const hasRoomInLast = (nextShards.at(-1)?.size ?? Infinity) < RECORDS_PER_SHARD;
+    const existingIndex = nextShards.findIndex((shard) => shard.has(record.id));
+    const appendIndex = hasRoomInLast ? nextShards.length - 1 : nextShards.length;
+    const index = existingIndex >= 0 ? existingIndex : appendIndex;
+    const shard = nextShards[index];
+    nextShards[index] = (shard && shard !== shards[index] ? shard : new Map(shard)).set(record.id, record);
+  }
+  return nextShards;
+}
+
+/**
+ * One user's mirror, queue and summary in device storage. New records fill the last shard, so that storing a
+ * downloaded page rewrites a few shards however large the mirror is.
+ */
 export class HoldingCache {
   private readonly keyPrefix: string;
+  private shards: Shard[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -66,24 +89,33 @@ export class HoldingCache {
 
   /** Returns the records of every readable shard. Reading in parts lets the interface respond in between. */
   async readRecords(): Promise<Map<string, HoldingRecord>> {
-    const records = new Map<string, HoldingRecord>();
-    for (let index = 0; index < SHARD_NAMES.length; index += SHARDS_PER_READ) {
-      const shards = await this.readValues(SHARD_NAMES.slice(index, index + SHARDS_PER_READ));
-      for (const record of shards.filter(Array.isArray).flat() as (HoldingRecord | null)[]) {
-        if (record?.id) records.set(record.id, record);
-      }
+    const shardKeyPrefix = this.keyPrefix + SHARD_NAME_PREFIX;
+    const shardKeys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(shardKeyPrefix));
+    const shardCount = Math.max(0, ...shardKeys.map((key) => Number(key.slice(shardKeyPrefix.length)) + 1));
+    const shardNames = Array.from({ length: shardCount }, (_, index) => SHARD_NAME_PREFIX + index);
+
+    const shards: Shard[] = [];
+    for (let index = 0; index < shardCount; index += SHARDS_PER_READ) {
+      const values = await this.readValues(shardNames.slice(index, index + SHARDS_PER_READ));
+      shards.push(...values.map(parseShard));
     }
-    return records;
+    this.shards = shards;
+    return new Map(shards.flatMap((shard) => [...shard]));
   }
 
-  /** Writes the header, the queue and the changed shards in one atomic call. */
-  async writeUpdate({ header, queue, records, changedIds }: CacheUpdate): Promise<void> {
-    const shards = new Map(changedIds.map((id): [string, HoldingRecord[]] => [getShardName(id), []]));
-    if (shards.size > 0) records.forEach((record) => shards.get(getShardName(record.id))?.push(record));
-    const values = Object.entries({ header, queue, ...Object.fromEntries(shards) });
-    await this.storage.setMany(
-      Object.fromEntries(values.map(([name, value]) => [this.keyPrefix + name, JSON.stringify(value)])),
-    );
+  /** Writes the header, the queue and the changed shards in one atomic call. `readRecords` must have run. */
+  async writeUpdate({ header, queue, changedRecords }: CacheUpdate): Promise<void> {
+    const shards = addRecords(this.shards, changedRecords);
+    const entries = {
+      [`${this.keyPrefix}header`]: JSON.stringify(header),
+      [`${this.keyPrefix}queue`]: JSON.stringify(queue),
+    };
+    shards.forEach((shard, index) => {
+      if (shard === this.shards[index]) return;
+      entries[this.keyPrefix + SHARD_NAME_PREFIX + index] = JSON.stringify([...shard.values()]);
+    });
+    await this.storage.setMany(entries);
+    this.shards = shards;
   }
 
   private async readValues(names: string[]): Promise<unknown[]> {

@@ -4,6 +4,7 @@ import { createTestHoldingFields } from '../../../test/fixtures';
 import { MemoryHoldingServer } from '../../../test/holdingServer';
 import { createMemoryStorage } from '../../../test/memoryStorage';
 import { createId } from '../../common/id';
+import { createHoldingRecord } from '../holdingMutation';
 import { HoldingStore } from './holdingStore';
 
 const HOLDING_ID = createId();
@@ -18,6 +19,13 @@ async function openStore(uid = 'user-a') {
 async function synchronize() {
   await store.pushMutations(server.send, onSuperseded);
   await server.deliverChanges(store);
+}
+
+function createRecords(count) {
+  return Array.from({ length: count }, (_, index) => ({
+    ...createHoldingRecord(createId(), createTestHoldingFields(), 1),
+    revision: index + 1,
+  }));
 }
 
 function corruptKey(suffix) {
@@ -68,6 +76,21 @@ describe('HoldingStore', () => {
     expect(server.getChanges((await openStore()).getSnapshot().cursor)).toEqual([]);
   });
 
+  it('reads back a mirror of several shards with its later changes', async () => {
+    const records = createRecords(450);
+    await store.applyRecords(records);
+    await store.applyRecords([{ ...records[250], name: 'Changed', revision: 451 }]);
+    const names = (await (await openStore()).readRecords()).map(({ name }) => name);
+    expect(names).toEqual(records.map(({ name }, index) => (index === 250 ? 'Changed' : name)));
+  });
+
+  it('rewrites only the last shard when records are added', async () => {
+    await store.applyRecords(createRecords(450));
+    vi.spyOn(storage, 'setMany');
+    await store.applyRecords(createRecords(10));
+    expect(Object.keys(storage.setMany.mock.calls[0][0]).filter((key) => key.includes('shard'))).toHaveLength(1);
+  });
+
   it('announces an edit that lost to a newer one', async () => {
     await synchronize();
     await store.updateHolding(HOLDING_ID, { notes: 'older' });
@@ -83,17 +106,14 @@ describe('HoldingStore', () => {
     expect(entries.size).toBe(0);
   });
 
-  it.each(['header', HOLDING_ID.slice(0, 2)])(
-    'rebuilds a corrupt cache entry without dropping the queue (%#)',
-    async (name) => {
-      await synchronize();
-      await store.updateHolding(HOLDING_ID, { notes: 'queued' });
-      corruptKey(`/${name}`);
-      store = await openStore();
-      await server.deliverChanges(store);
-      expect(store.getSnapshot().holdings).toMatchObject([{ notes: 'queued', syncState: 'pending' }]);
-    },
-  );
+  it.each(['header', 'shard/0'])('rebuilds a corrupt cache entry (%s) without dropping the queue', async (name) => {
+    await synchronize();
+    await store.updateHolding(HOLDING_ID, { notes: 'queued' });
+    corruptKey(`/${name}`);
+    store = await openStore();
+    await server.deliverChanges(store);
+    expect(store.getSnapshot().holdings).toMatchObject([{ notes: 'queued', syncState: 'pending' }]);
+  });
 
   it('syncs an invalid holding once it is corrected', async () => {
     const invalidId = createId();

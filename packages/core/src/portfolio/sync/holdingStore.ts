@@ -197,7 +197,7 @@ export class HoldingStore {
       const holdings = applyQueue(records, queue);
       const summary = summarizeHoldings(holdings);
       const header = { cursor, recordCount: records.size, summary };
-      await this.cache.writeUpdate({ header, queue, records, changedIds: newerRecords.map(({ id }) => id) });
+      await this.cache.writeUpdate({ header, queue, changedRecords: newerRecords });
       this.records = records;
       this.publishSnapshot({ summary, holdings, queue, cursor });
     });

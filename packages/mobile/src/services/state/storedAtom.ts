@@ -15,7 +15,7 @@ export interface StoredAtomOptions<Value> {
   /** A `user` value belongs to the signed-in user and is removed on sign-out. */
   scope: 'device' | 'user';
   schema: z.ZodType<Value>;
-  defaultValue: Value;
+  defaultValue: NoInfer<Value>;
 }
 
 /** Setting the atom resolves once the value is persisted. */
