@@ -50,6 +50,7 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
   webServer: {
     cwd: 'packages/mobile',

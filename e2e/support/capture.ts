@@ -6,6 +6,14 @@ const VARIANTS = [
   { directory: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
 ];
 
+/** The preview has no text size setting. This imitates 200% for the sizes that `Text` lets grow that far. */
+const LARGE_TEXT_CSS = [11, 13, 15]
+  .map(
+    (size) =>
+      `[style*="font-size: ${size}px"]:not([role=tab] *) { font-size: ${size * 2}px !important; line-height: 1.35 !important; }`,
+  )
+  .join('\n');
+
 const CONTROL_ROLES = ['button', 'textbox', 'combobox', 'switch', 'radio', 'checkbox', 'tab', 'link'];
 const UNNAMED_CONTROL_PATTERN = new RegExp(`^\\s*- (${CONTROL_ROLES.join('|')})( \\[.*\\])?(:.*)?$`, 'gm');
 
@@ -17,7 +25,7 @@ function waitForPaint(page) {
   });
 }
 
-/** Saves `screenshots/{dark,light,narrow}/<name>.png`, and checks that every control has an accessible name. */
+/** Saves `screenshots/{dark,light,narrow,large-text}/<name>.png`, and checks that every control has an accessible name. */
 export async function captureScreen(page, name) {
   for (const { directory, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
@@ -25,6 +33,11 @@ export async function captureScreen(page, name) {
     await waitForPaint(page);
     await page.screenshot({ path: `screenshots/${directory}/${name}.png`, animations: 'disabled' });
   }
+  const largeTextStyle = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  await waitForPaint(page);
+  await page.screenshot({ path: `screenshots/large-text/${name}.png`, animations: 'disabled' });
+  await largeTextStyle.evaluate((element) => element.remove());
+
   const accessibilityTree = await page.locator('body').ariaSnapshot();
   expect.soft(accessibilityTree.match(UNNAMED_CONTROL_PATTERN), `Controls without a name on ${name}`).toBeNull();
 }
