@@ -6,14 +6,15 @@ import { parseWeightUnit } from './cells/weight';
 
 /** Header spellings without units, currencies, accents or punctuation. An earlier spelling beats a later one. */
 const HEADER_SYNONYMS = {
-  name: 'name|item name|product name|coin name|title|item|product|description|item description|coin|piece|asset|bezeichnung|artikel|produkt|nom|nombre',
-  metal: 'metal|metal type|type of metal|precious metal|material|metall|edelmetall',
+  name: 'name|item name|product name|coin name|title|item|product|description|item description|coin|coin or bar|coin per bar|piece|asset|bezeichnung|artikel|produkt|nom|nombre',
+  metal:
+    'metal|metal type|type of metal|precious metal|material|gold or silver|gold per silver|silver per gold|metall|edelmetall',
   composition: 'composition|alloy',
   form: 'form|product type|item type|type|format|shape|category|kind|art|typ',
   year: 'gregorian year|year|mint year|year minted|yr|jahr|jahrgang|annee|ano',
   mint: 'mint|manufacturer|refiner|refinery|maker|brand|hersteller',
   quantity:
-    'quantity|qty|count|pieces|pcs|units|number of pieces|no of pieces|number of coins|quantity owned|qty owned|anzahl|menge|stuck|stuckzahl|quantite|cantidad',
+    'quantity|qty|count|pieces|pcs|units|number of pieces|no of pieces|number of coins|number of items|number owned|quantity owned|qty owned|anzahl|menge|stuck|stuckzahl|quantite|cantidad',
   unitWeight:
     'unit weight|weight each|weight per unit|weight per piece|weight per item|weight per coin|item weight|piece weight|gross weight|weight|wt|mass|size|gewicht|poids|peso',
   totalWeight: 'total weight|total gross weight|total wt|weight total|gesamtgewicht',
@@ -22,9 +23,9 @@ const HEADER_SYNONYMS = {
   weightUnit: 'weight unit|unit of weight|unit|uom|unit of measure|einheit|unite',
   purity: 'purity|fineness|millesimal fineness|karat|karats|carat|fine|feinheit|feingehalt|reinheit|purete|pureza',
   totalCost:
-    'total cost|total price|total paid|total purchase price|total spent|cost total|price total|cost basis|line total|gesamtpreis|gesamtkosten|prix total|total',
+    'total cost|total price|total paid|total purchase price|total spent|cost total|price total|cost basis|line total|total price paid|price paid total|gesamtpreis|kaufpreis gesamt|preis gesamt|gesamtkosten|prix total|total',
   unitCost:
-    'unit cost|unit price|price each|cost each|paid each|each|price ea|cost ea|price per unit|cost per unit|price per piece|cost per piece|price per item|cost per item|price per coin|cost per coin|purchase price each|purchase price per unit|stuckpreis|einzelpreis|prix unitaire',
+    'unit cost|unit price|price each|cost each|paid each|each|price ea|cost ea|price per unit|cost per unit|price per piece|cost per piece|price per item|cost per item|price per coin|cost per coin|price paid each|purchase price each|purchase price per unit|stuckpreis|einzelpreis|prix unitaire',
   cost: 'purchase price|buying price|buy price|price paid|purchase cost|acquisition cost|amount paid|cost|paid|price|spent|kaufpreis|preis|prix|precio',
   currency: 'cost currency|purchase currency|currency|currency code|ccy|wahrung|devise|moneda',
   purchasedAt:
@@ -70,6 +71,7 @@ export function parseHeader(text: string): ColumnHeader {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/^#(?= o[fw])|#$/, ' number ')
     .replaceAll('/', ' per ');
   const header: ColumnHeader = { phrase: '', unit: null, currencyMark: null };
   for (const word of spelling.match(/\b[a-z]{1,3}\$|[a-z0-9]+|[$€£¥₹]/g) ?? []) {

@@ -70,11 +70,15 @@ describe.each([
   ['missingQuantity', { Qty: undefined, 'How many': '5' }, 'one', { quantity: 1 }],
   ['weightUnit', { Weight: '10' }, 'g', { weightUnit: 'g' }],
   ['abbreviatedUnit', { Weight: '100 gr' }, 'grain', { unitWeight: '6.479891', weightUnit: 'g' }],
-  ['fineWeightBasis', { Qty: '4', Weight: undefined, 'Fine oz': '2' }, 'total', { unitWeight: '0.5', purity: '1' }],
+  ['weightBasis', { Qty: '4', Weight: undefined, 'Fine oz': '2' }, 'total', { unitWeight: '0.5', purity: '1' }],
+  ['weightBasis', { Name: 'Gold Maple', Qty: '20', Weight: '20 oz' }, 'total', { unitWeight: '1' }],
+  ['weightBasis', { Name: '10 g bar', Qty: '3', Weight: '30 g' }, 'total', { unitWeight: '10' }],
   ['missingPurity', { Name: 'Gold Eagle', Weight: '1 oz', Purity: '' }, 'fine', { unitWeight: '1', purity: '1' }],
   ['missingPurity', { Name: 'Gold Eagle', Weight: '33.93 g', Purity: '' }, 'gross', { purity: '0.9167' }],
   ['alloyWeight', { Name: 'Krugerrand', Weight: '1 oz', Purity: '22k' }, 'fine', { unitWeight: '33.93' }],
+  ['alloyWeight', { Name: 'Krügerrand', Weight: '1 oz', Purity: '916,7' }, 'fine', { unitWeight: '33.93' }],
   ['costBasis', { Qty: '3', 'Total cost': undefined, Price: '800' }, 'perUnit', { totalCost: '2400' }],
+  ['missingCost', { 'Total cost': ' $ -   ' }, 'zero', { totalCost: '0' }],
   ['missingCost', { 'Total cost': '—' }, 'zero', { totalCost: '0' }],
 ])('the question %s', (kind, overrides, answer, expectedFields) => {
   it('is asked once and holds back its rows', async () => {
@@ -145,6 +149,47 @@ describe('rows', () => {
 
   it('divides a total weight by the quantity', async () => {
     expect(await readRow({ Qty: '4', Weight: undefined, 'Total weight': '2 oz' })).toMatchObject({ unitWeight: '0.5' });
+  });
+
+  it('asks nothing about a weight that fits one piece of the named coin', async () => {
+    const { questions } = await previewRows([{ Name: 'Gold Maple', Qty: '2', Weight: '1 oz' }]);
+    expect(questions).toEqual([]);
+  });
+
+  it.each([
+    ['the price times the quantity, with shipping', '2410', '2410'],
+    ['the total weight', '30', '2400'],
+  ])('reads the cost when a bare Total is %s', async (_, total, totalCost) => {
+    const overrides = { Qty: '3', 'Total cost': undefined, 'Price each': '800', Total: total };
+    expect(await readRow(overrides)).toMatchObject({ totalCost });
+  });
+
+  it.each(['Received 01/05/24', 'Safe #12', 'To be sold'])('imports a row with the status %s', async (status) => {
+    expect(await readRow({ Status: status })).toMatchObject({ name: 'Bar' });
+  });
+
+  it('takes a missing metal from the section heading above the row', async () => {
+    const text = 'Item,Purity,Cost\nSILVER,,\n10 oz bar,999,260\nGold bars:,,\n1 g Valcambi,999,70';
+    expect(await previewText(text)).toMatchObject({
+      holdings: [{ metal: 'silver' }, { metal: 'gold' }],
+      rowErrors: [],
+    });
+  });
+
+  it.each([
+    ['a base metal', 'SILVER,,\n1 oz copper round,999,2'],
+    ['a later section', 'SILVER,,\nOther,,\n1 oz round,999,2'],
+  ])('does not apply a section heading to %s', async (_, rows) => {
+    expect((await previewText(`Item,Purity,Cost\n${rows}`)).holdings).toEqual([]);
+  });
+
+  it.each([
+    ['2021 ASE', 'silver'],
+    ['1/10 AGE', 'gold'],
+    ['Ice Age round', undefined],
+    ['Krugerrand', undefined],
+  ])('infers the metal of %s as %s', async (name, expectedMetal) => {
+    expect((await readRow({ Name: name, Metal: undefined }))?.metal).toBe(expectedMetal);
   });
 
   it('uses a corrected mapping', async () => {

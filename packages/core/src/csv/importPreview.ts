@@ -1,4 +1,5 @@
 import type { Currency } from '../common/currency';
+import type { Metal } from '../common/metal';
 import type { HoldingFields } from '../portfolio/holding';
 import type { ColumnMapping } from './columns';
 import type { Answers, Question } from './questions';
@@ -11,7 +12,7 @@ import { RowRejection } from './importErrors';
 import { QuestionLog } from './questions';
 import { readHolding } from './row/readHolding';
 import { createRowContext } from './row/rowContext';
-import { getRowCells, isLayoutRow } from './rowCells';
+import { getRowCells, isLayoutRow, parseSectionHeading } from './rowCells';
 import { forEachInSlices } from './slices';
 
 export interface PreviewOptions {
@@ -39,6 +40,12 @@ export interface ImportPreview {
   questions: Question[];
 }
 
+interface DataRow extends SheetRow {
+  rowCells: RowCells;
+  /** The metal of the section heading above the row. */
+  sectionMetal: Metal | null;
+}
+
 /** Reads the sheet twice: first for its conventions, then for its holdings. */
 export async function previewImport(
   sheet: Sheet,
@@ -46,13 +53,17 @@ export async function previewImport(
   onProgress?: OnProgress,
 ): Promise<ImportPreview> {
   const conventions = new SheetConventions();
-  const dataRows: (SheetRow & { rowCells: RowCells })[] = [];
+  const dataRows: DataRow[] = [];
+  let currentSectionMetal: Metal | null = null;
 
   function observeRow({ rowNumber, cells }: SheetRow): void {
     const rowCells = getRowCells(cells, mapping);
     if (isLayoutRow(cells, rowCells, sheet.headerCells)) return;
+    const heading = parseSectionHeading(cells, rowCells);
+    if (heading) currentSectionMetal = heading.metal;
+    if (heading?.metal) return;
     conventions.observeRow(rowCells);
-    dataRows.push({ rowNumber, cells, rowCells });
+    dataRows.push({ rowNumber, cells, rowCells, sectionMetal: currentSectionMetal });
   }
 
   const questions = new QuestionLog(answers);
@@ -60,9 +71,9 @@ export async function previewImport(
   const rows: PreviewRow[] = [];
   const rowErrors: RowError[] = [];
 
-  function readRow({ rowNumber, cells, rowCells }: (typeof dataRows)[number]): void {
+  function readRow({ rowNumber, cells, rowCells, sectionMetal }: DataRow): void {
     try {
-      const fields = readHolding(cells, rowCells, context);
+      const fields = readHolding(cells, rowCells, sectionMetal, context);
       if (questions.finishRow(rowNumber, false)) rows.push({ rowNumber, fields });
     } catch (error) {
       if (!(error instanceof RowRejection)) throw error;

@@ -6,7 +6,7 @@ export const QUESTION_ANSWERS = {
   missingQuantity: ['one', 'skip'],
   weightUnit: ['ozt', 'g', 'kg'],
   abbreviatedUnit: ['g', 'grain'],
-  fineWeightBasis: ['perUnit', 'total'],
+  weightBasis: ['perUnit', 'total'],
   missingPurity: ['fine', 'gross', 'skip'],
   alloyWeight: ['fine', 'gross'],
   costBasis: ['perUnit', 'total'],

@@ -1,3 +1,4 @@
+import type { Metal } from '../common/metal';
 import type { ColumnField, ColumnMapping } from './columns';
 
 /** One row's trimmed text by field. A field without a column, or with a placeholder such as "n/a", is blank. */
@@ -11,6 +12,9 @@ const PLACEHOLDERS = new Set(
   ]),
 );
 
+/** The accounting number format shows a zero or blank amount as a currency symbol and a dash. */
+const ACCOUNTING_DASH_PATTERN = /^([$€£]\s*-|-\s*[$€£])$/;
+const SECTION_PATTERN = /^(gold|silver|platinum|palladium)( (coins|bars|rounds|bullion|holdings|stack))?:?$/;
 const TOTALS_PATTERN =
   /^(grand |gold |silver |platinum |palladium )?((sub[ -]?)?totals?|sum|summe|gesamt|gesamtsumme)( (gold|silver|platinum|palladium|cost|value|stack|\(.*\)))?:?$/i;
 
@@ -24,6 +28,11 @@ function getValue(cells: string[], columnIndex: number | undefined): string {
   const text = (cells[columnIndex] ?? '').trim();
   if (PLACEHOLDERS.has(text)) return '';
   return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(.*)$/, '$1$2') : text;
+}
+
+function getAmount(cells: string[], columnIndex: number | undefined): string {
+  const text = getValue(cells, columnIndex);
+  return text.includes('-') && ACCOUNTING_DASH_PATTERN.test(text) ? '' : text;
 }
 
 export function getRowCells(cells: string[], mapping: ColumnMapping): RowCells {
@@ -41,9 +50,9 @@ export function getRowCells(cells: string[], mapping: ColumnMapping): RowCells {
     fineWeight: getValue(cells, mapping.fineWeight),
     weightUnit: getValue(cells, mapping.weightUnit),
     purity: getValue(cells, mapping.purity),
-    totalCost: getValue(cells, mapping.totalCost),
-    unitCost: getValue(cells, mapping.unitCost),
-    cost: getValue(cells, mapping.cost),
+    totalCost: getAmount(cells, mapping.totalCost),
+    unitCost: getAmount(cells, mapping.unitCost),
+    cost: getAmount(cells, mapping.cost),
     currency: getValue(cells, mapping.currency),
     purchasedAt: getValue(cells, mapping.purchasedAt),
     disposition: getValue(cells, mapping.disposition),
@@ -56,4 +65,12 @@ export function isLayoutRow(cells: string[], rowCells: RowCells, headerCells: st
   if (rowCells.metal && rowCells.purity && !TOTALS_PATTERN.test(rowCells.metal)) return false;
   const texts = cells.map((cell) => cell.trim()).filter(Boolean);
   return texts.some((text) => TOTALS_PATTERN.test(text)) || (texts.length === 1 && /^(#|\/\/)/.test(texts[0] ?? ''));
+}
+
+/** Reads a row with a single cell as a section heading, such as "SILVER". Returns null for every other row. */
+export function parseSectionHeading(cells: string[], rowCells: RowCells): { metal: Metal | null } | null {
+  if (rowCells.name && rowCells.quantity) return null;
+  const [text, ...otherTexts] = cells.map((cell) => cell.trim().toLowerCase()).filter(Boolean);
+  if (!text || otherTexts.length > 0) return null;
+  return { metal: (SECTION_PATTERN.exec(text)?.[1] as Metal | undefined) ?? null };
 }

@@ -48,10 +48,17 @@ describe('readSheet', () => {
     ['ASW (oz)', 'fineWeight'],
     ['Price/unit (€)', 'unitCost'],
     ['Date (DD/MM/YYYY)', 'purchasedAt'],
+    ['# of Coins', 'quantity'],
+    ['Price Paid (each)', 'unitCost'],
     ['Stückzahl', 'quantity'],
   ])('reads the header %s as %s', async (header, field) => {
     const { detectedMapping } = await readSheet(`Name,Metal,${header}\nBar,gold,1`);
     expect(detectedMapping).toEqual({ name: 0, metal: 1, [field]: 2 });
+  });
+
+  it('takes the name from Item, not from Item #', async () => {
+    const { detectedMapping } = await readSheet('Item #,Item,Metal\n1,Bar,gold');
+    expect(detectedMapping).toEqual({ name: 1, metal: 2 });
   });
 
   it.each(['Price/oz', 'Price (per oz)', 'Price (current)', 'Melt value'])('does not use %s', async (header) => {

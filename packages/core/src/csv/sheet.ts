@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 
 import { parseCurrencyMark } from './cells/money';
 import { parseWeightUnit } from './cells/weight';
+import { hasUnrelatedTotal } from './columnChecks';
 import { detectColumns, parseHeader } from './columns';
 import { HOLDING_EXPORT_HEADERS } from './exportCsv';
 import { UnreadableFileError } from './importErrors';
@@ -150,9 +151,9 @@ export async function readSheet(fileText: string, onProgress?: OnProgress): Prom
   if (rows.length === 0) throw new UnreadableFileError('This file has headers but no rows.');
 
   const format = detectFormat(text, titleCells);
-  const { currency, ...mappingWithoutCurrency } = detectColumns(headerCells);
+  const detectedMapping = detectColumns(headerCells);
   // Numista's Currency column is the coin's own.
-  const hasCostCurrency = currency !== undefined && format !== 'numista';
-  const detectedMapping = hasCostCurrency ? { ...mappingWithoutCurrency, currency } : mappingWithoutCurrency;
+  if (format === 'numista') delete detectedMapping.currency;
+  if (hasUnrelatedTotal({ headerCells, rows }, detectedMapping)) delete detectedMapping.totalCost;
   return { format, headerCells, detectedMapping, rows };
 }

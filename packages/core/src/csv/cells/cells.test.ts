@@ -59,6 +59,7 @@ describe('parseMoney', () => {
 describe('parseWeight', () => {
   it.each([
     ['1/10 oz', '0.1', 'ozt'],
+    ['1/10th oz', '0.1', 'ozt'],
     ['1 1/2 Troy Ounces', '1.5', 'ozt'],
     ['½oz', '0.5', 'ozt'],
     ['1 oz t', '1', 'ozt'],

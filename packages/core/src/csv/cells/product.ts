@@ -15,6 +15,12 @@ const METAL_PATTERNS: Record<Metal, RegExp> = {
 const IMITATION_PATTERN =
   /\b(gold|silver|platinum|palladium)[ -](plated|clad|filled|tone|layered|washed)|\b(nickel|german) silver|\bnordic gold/g;
 
+const BASE_METAL_PATTERN = /\b(copper|brass|bronze|zinc|plated|clad|replica|copy)\b/i;
+/** Names of products that are made in only one metal. The case tells the abbreviation AGE from the word. */
+const SINGLE_METAL_PRODUCT_PATTERNS: [Metal, RegExp][] = [
+  ['silver', /\b(ases?|smls?|(morgan|peace) dollars?|merc(ury)? dimes?)\b/i],
+  ['gold', /(^|\d |oz )(AGE|AGB|GML)s?\b/],
+];
 const FORM_PATTERNS: [ProductForm, RegExp][] = [
   ['bar', /\b(bars?|ingots?|lingots?|lingotes?)\b|barren\b/],
   ['round', /\brounds?\b/],
@@ -25,10 +31,11 @@ const FORM_PATTERNS: [ProductForm, RegExp][] = [
 const OPTIONAL_WORDS = new Set(['american', 'us', 'oz', 'g', 'kg', 'leaf', 'on', 'to', ...METALS]);
 
 function getLetterWords(text: string): string[] {
-  // Dropping a final "s" on both sides of a comparison makes plurals match.
+  // Dropping a final "s" on both sides of a comparison makes plurals match. German writes "Krügerrand".
   return (
     text
       .toLowerCase()
+      .replaceAll('ü', 'u')
       .replace(/s\b/g, '')
       .match(/[a-z]+/g) ?? []
   );
@@ -47,6 +54,12 @@ const CATALOG_WORDS = new Set(CATALOG_PHRASES.flatMap(({ words }) => words));
 export function findMetals(text: string): Metal[] {
   const description = text.toLowerCase().replace(IMITATION_PATTERN, '');
   return METALS.filter((metal) => METAL_PATTERNS[metal].test(description));
+}
+
+/** Returns the metal of a row that names none, from its product or else from its section of the sheet. */
+export function inferMetal(name: string, sectionMetal: Metal | null): Metal | null {
+  if (BASE_METAL_PATTERN.test(name)) return null;
+  return SINGLE_METAL_PRODUCT_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? sectionMetal;
 }
 
 export function findForm(text: string): ProductForm | null {

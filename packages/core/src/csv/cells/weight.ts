@@ -2,9 +2,13 @@ import type { WeightUnit } from '../../common/weight';
 import type { NumberReadings } from './number';
 
 import { Decimal } from '../../common/decimal';
+import { GRAMS_PER_OZT } from '../../common/weight';
 import { createSingleReading, parseNumber, toStoredDecimal } from './number';
 
 const GRAMS_PER_UNIT = { mg: '0.001', grain: '0.06479891', dwt: '1.55517384', tola: '11.6638038', lb: '453.59237' };
+
+const GRAMS_PER_STORED_UNIT = { ozt: GRAMS_PER_OZT.toNumber(), g: 1, kg: 1000 };
+const WEIGHT_TOLERANCE = 0.005;
 
 export type KnownUnit = WeightUnit | keyof typeof GRAMS_PER_UNIT;
 
@@ -37,6 +41,7 @@ const UNITS_BY_SPELLING = new Map(
 
 const WEIGHT_PATTERN = /^([\d.,](?:[\d.,'’\s/-]*\d)?(?:[eE][+-]?\d+)?)(\D*)$/;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+) ?\/ ?([1-9]\d*)$/;
+const ORDINAL_SUFFIX_PATTERN = /(\/\d+)th\b/i;
 const FRACTION_GLYPH_PATTERN = / ?([¼-¾⅐-⅞])/;
 const NAME_WEIGHT_PATTERN = /(?:^|\s)(\d+\/\d+|\d*[.,]?\d+)[ -]?(troy oz|ozt|oz|ounce|grams?|g|kilo|kg)\b/i;
 
@@ -60,7 +65,7 @@ function expandFractionGlyphs(text: string): string {
 
 /** Parses a number or a fraction with an optional unit. Returns null for other text. */
 export function parseWeight(text: string): WeightCell | null {
-  const match = WEIGHT_PATTERN.exec(expandFractionGlyphs(text));
+  const match = WEIGHT_PATTERN.exec(expandFractionGlyphs(text).replace(ORDINAL_SUFFIX_PATTERN, '$1'));
   if (!match) return null;
   const amountText = match[1] ?? '';
   const unitText = match[2];
@@ -78,4 +83,14 @@ export function findWeightText(name: string): string {
 export function toStoredWeight(amount: string, unit: KnownUnit): { unitWeight: string; weightUnit: WeightUnit } {
   if (unit === 'ozt' || unit === 'g' || unit === 'kg') return { unitWeight: toStoredDecimal(amount), weightUnit: unit };
   return { unitWeight: toStoredDecimal(new Decimal(amount).times(GRAMS_PER_UNIT[unit])), weightUnit: 'g' };
+}
+
+/** Returns a float, for comparisons only. The unit "gr" counts as grams. */
+export function toGrams(amount: string, unit: SheetUnit): number {
+  const { unitWeight, weightUnit } = toStoredWeight(amount, unit === 'gr' ? 'g' : unit);
+  return Number(unitWeight) * GRAMS_PER_STORED_UNIT[weightUnit];
+}
+
+export function isSameWeight(grams: number, expectedGrams: number): boolean {
+  return Math.abs(grams / expectedGrams - 1) <= WEIGHT_TOLERANCE;
 }

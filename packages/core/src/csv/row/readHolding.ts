@@ -4,7 +4,7 @@ import type { RowCells } from '../rowCells';
 import type { RowContext } from './rowContext';
 
 import { METAL_LABELS } from '../../common/metal';
-import { getCatalogWords } from '../cells/product';
+import { getCatalogWords, inferMetal } from '../cells/product';
 import { unescapeFormula } from '../exportCsv';
 import { quoteCell, RowRejection } from '../importErrors';
 import { readCost } from './readCost';
@@ -12,8 +12,10 @@ import { readPiece } from './readPiece';
 import { readPurchaseDate } from './readPurchaseDate';
 import { resolveNumber } from './rowContext';
 
-const DISPOSED_PATTERN = /^(y|yes|true|x|1|.*\d{2}.*)$|\b(sold|traded|gifted|lost|stolen|returned|disposed)\b/i;
-const NEGATION_PATTERN = /\b(not|no)\b/i;
+const DISPOSED_PATTERN = /\b(sold|traded|gifted|lost|stolen|returned|disposed)\b/i;
+/** A tick, a date or a price. It marks a sale only under a header such as "Sold". */
+const SALE_MARK_PATTERN = /^(y|yes|true|x|1)$|\d{2}/i;
+const NEGATION_PATTERN = /\b(not|no|to be)\b/i;
 const QUANTITY_AFFIX_PATTERN = /^[x×] ?| ?([x×]|pcs?\.?|pieces?)$/i;
 const YEAR_PATTERN = /^\d{1,4}$|\b\d{4}(?!\d)/;
 
@@ -27,9 +29,15 @@ const FIELD_LABELS: Partial<Record<HoldingFieldName, string>> = {
   notes: 'Notes',
 };
 
-function assertRowIsHeld({ disposition }: RowCells, { format }: RowContext): void {
-  if (!disposition) return;
-  if (format === 'stakTrakr' || (DISPOSED_PATTERN.test(disposition) && !NEGATION_PATTERN.test(disposition))) {
+function isDisposed(disposition: string, { format, headers }: RowContext): boolean {
+  if (format === 'stakTrakr') return true;
+  if (NEGATION_PATTERN.test(disposition)) return false;
+  const isStatusColumn = headers.disposition?.phrase === 'status';
+  return DISPOSED_PATTERN.test(disposition) || (!isStatusColumn && SALE_MARK_PATTERN.test(disposition));
+}
+
+function assertRowIsHeld({ disposition }: RowCells, context: RowContext): void {
+  if (disposition && isDisposed(disposition, context)) {
     throw new RowRejection(`No longer held: it is marked ${quoteCell(disposition)}.`);
   }
 }
@@ -40,12 +48,15 @@ function assertCellCount(cells: string[], { headerCells }: RowContext): void {
   }
 }
 
-function readMetal(row: RowCells, context: RowContext): Metal {
+function readMetal(row: RowCells, sectionMetal: Metal | null, context: RowContext): Metal {
   const cell = row.metal || row.composition;
   const metals = context.findMetals(cell || `${row.form} ${row.name}`.trim());
   if (metals.length > 1) throw new RowRejection(`${quoteCell(cell || row.name)} names more than one metal.`);
   if (metals[0]) return metals[0];
-  throw new RowRejection(cell ? `${quoteCell(cell)} isn't gold, silver, platinum or palladium.` : 'No metal.');
+  if (cell) throw new RowRejection(`${quoteCell(cell)} isn't gold, silver, platinum or palladium.`);
+  const inferredMetal = inferMetal(row.name, sectionMetal);
+  if (!inferredMetal) throw new RowRejection('No metal. Name it in a Metal column or in the item.');
+  return inferredMetal;
 }
 
 function readForm(row: RowCells, metal: Metal, context: RowContext): ProductForm {
@@ -81,10 +92,15 @@ function readYear(cell: string): number | null {
 }
 
 /** Reads one row and validates it with the schema of the form and the server. Throws a `RowRejection`. */
-export function readHolding(cells: string[], row: RowCells, context: RowContext): HoldingFields {
+export function readHolding(
+  cells: string[],
+  row: RowCells,
+  sectionMetal: Metal | null,
+  context: RowContext,
+): HoldingFields {
   assertCellCount(cells, context);
   assertRowIsHeld(row, context);
-  const metal = readMetal(row, context);
+  const metal = readMetal(row, sectionMetal, context);
   const form = readForm(row, metal, context);
   const name = readName(row, metal, form, context);
   const quantity = readQuantity(row, name, context);

@@ -6,11 +6,10 @@ import type { RowContext } from './rowContext';
 
 import { getPieceContent } from '../../catalog/catalog';
 import { Decimal } from '../../common/decimal';
-import { GRAMS_PER_OZT } from '../../common/weight';
 import { toStoredDecimal } from '../cells/number';
 import { getCatalogWords } from '../cells/product';
 import { BULLION_PURITY } from '../cells/purity';
-import { findWeightText, toStoredWeight } from '../cells/weight';
+import { findWeightText, isSameWeight, toGrams, toStoredWeight } from '../cells/weight';
 import { WEIGHT_FIELDS } from '../columns';
 import { quoteCell, RowRejection } from '../importErrors';
 import { readStakTrakrPiece } from './readStakTrakrPiece';
@@ -20,16 +19,12 @@ type Product = Pick<HoldingFields, 'name' | 'metal' | 'quantity'>;
 type PieceWeight = Omit<PieceContent, 'purity'>;
 type WeightField = (typeof WEIGHT_FIELDS)[number];
 
-// Floats are enough here: they choose a catalog product and are never stored.
-const GRAMS_PER_UNIT = { ozt: GRAMS_PER_OZT.toNumber(), g: 1, kg: 1000 };
-const WEIGHT_TOLERANCE = 0.005;
-
 function isAlloy(purity: string): boolean {
   return Number(purity) < Number(BULLION_PURITY);
 }
 
-function isSameWeight({ unitWeight, weightUnit }: PieceWeight, grams: number): boolean {
-  return Math.abs((Number(unitWeight) * GRAMS_PER_UNIT[weightUnit]) / grams - 1) <= WEIGHT_TOLERANCE;
+function hasWeight({ unitWeight, weightUnit }: PieceWeight, grams: number): boolean {
+  return isSameWeight(toGrams(unitWeight, weightUnit), grams);
 }
 
 function findNamedProducts({ name, metal }: Product, context: RowContext): CatalogProduct[] {
@@ -39,8 +34,7 @@ function findNamedProducts({ name, metal }: Product, context: RowContext): Catal
 /** Finds the alloy coin in the name whose fine weight, not its gross weight, is `weight`. */
 function findAlloyByFineWeight(product: Product, weight: PieceWeight, context: RowContext): CatalogProduct | undefined {
   return findNamedProducts(product, context).find(
-    ({ grossWeightGrams, purity }) =>
-      isAlloy(purity) && isSameWeight(weight, Number(grossWeightGrams) * Number(purity)),
+    ({ grossWeightGrams, purity }) => isAlloy(purity) && hasWeight(weight, Number(grossWeightGrams) * Number(purity)),
   );
 }
 
@@ -55,6 +49,11 @@ function readUnit(row: RowCells, field: WeightField, cellUnit: SheetUnit | null,
   return unit ?? questions.getAnswer('weightUnit', row[field]);
 }
 
+function isTotalWeight(field: WeightField, cell: string, { hasTotalWeights, questions }: RowContext): boolean {
+  if (field === 'totalWeight') return true;
+  return (field === 'fineWeight' || hasTotalWeights) && questions.getAnswer('weightBasis', cell) === 'total';
+}
+
 function readStatedPurity(row: RowCells, context: RowContext): string | null {
   if (!row.purity) return context.findPurity(row.composition) ?? context.findPurity(row.metal);
   const purity = context.conventions.parsePurity(row.purity);
@@ -67,7 +66,7 @@ function askForPurity(product: Product, weight: PieceWeight, context: RowContext
   if (answer === 'skip') throw new RowRejection('No purity.');
   if (answer === 'fine') return { ...weight, purity: '1' };
   const products = findNamedProducts(product, context);
-  const sameSizeProduct = products.find(({ grossWeightGrams }) => isSameWeight(weight, Number(grossWeightGrams)));
+  const sameSizeProduct = products.find(({ grossWeightGrams }) => hasWeight(weight, Number(grossWeightGrams)));
   return { ...weight, purity: (sameSizeProduct ?? products[0])?.purity ?? BULLION_PURITY };
 }
 
@@ -81,7 +80,7 @@ function checkAlloyWeight(product: Product, piece: PieceContent, context: RowCon
 /** Reads the gross weight and the purity of one piece. */
 export function readPiece(cells: string[], row: RowCells, product: Product, context: RowContext): PieceContent {
   const { name, quantity } = product;
-  const { format, headers, conventions, questions } = context;
+  const { format, headers, conventions } = context;
   const field = WEIGHT_FIELDS.find((weightField) => row[weightField]) ?? 'unitWeight';
   const hasWeightColumn = headers.unitWeight ?? headers.totalWeight ?? headers.fineWeight;
   const cell = hasWeightColumn ? row[field] : findWeightText(name);
@@ -94,9 +93,7 @@ export function readPiece(cells: string[], row: RowCells, product: Product, cont
   if (format === 'stakTrakr')
     return readStakTrakrPiece({ cells, row, amount, quantity, purity: statedPurity }, context);
 
-  const isRowTotal =
-    quantity > 1 &&
-    (field === 'totalWeight' || (field === 'fineWeight' && questions.getAnswer('fineWeightBasis', cell) === 'total'));
+  const isRowTotal = quantity > 1 && isTotalWeight(field, cell, context);
   const pieceAmount = isRowTotal ? toStoredDecimal(new Decimal(amount).div(quantity)) : amount;
   const { unitWeight, weightUnit } = toStoredWeight(pieceAmount, readUnit(row, field, weightCell.unit, context));
   if (field === 'fineWeight') return { unitWeight, weightUnit, purity: '1' };

@@ -16,10 +16,9 @@ import { holdingFieldsSchema } from '../../portfolio/holding';
 import { findCatalogProducts, findForm, findMetals } from '../cells/product';
 import { findPurity } from '../cells/purity';
 import { parseWeightUnit } from '../cells/weight';
-import { getColumnField, parseHeader } from '../columns';
+import { hasTotalWeights, hasUnmappedCounts } from '../columnChecks';
+import { parseHeader } from '../columns';
 import { memoizeByText } from '../memoize';
-
-const QUANTITY_SAMPLE_SIZE = 20;
 
 /** Everything beyond its own cells that reading a row needs. The functions cache their results. */
 export interface RowContext {
@@ -27,8 +26,8 @@ export interface RowContext {
   headerCells: string[];
   mapping: ColumnMapping;
   headers: Partial<Record<ColumnField, ColumnHeader>>;
-  /** No column is the quantity, but one that is not used holds only small whole numbers and may be it. */
   hasUnmappedCounts: boolean;
+  hasTotalWeights: boolean;
   userCurrency: Currency;
   today: CalendarDate;
   conventions: SheetConventions;
@@ -40,14 +39,6 @@ export interface RowContext {
   findPurity: (text: string) => string | null;
   findCatalogProducts: (catalogWords: string) => CatalogProduct[];
   parseWeightUnit: (text: string) => SheetUnit | null;
-}
-
-function hasUnmappedCounts({ headerCells, rows }: Sheet, mapping: ColumnMapping): boolean {
-  const sampleRows = rows.slice(0, QUANTITY_SAMPLE_SIZE);
-  return headerCells.some(
-    (_, index) =>
-      !getColumnField(mapping, index) && sampleRows.some(({ cells }) => /^\s*\d{1,3}\s*$/.test(cells[index] ?? '')),
-  );
 }
 
 export function createRowContext(
@@ -64,7 +55,8 @@ export function createRowContext(
     format,
     headerCells,
     headers: Object.fromEntries(headerEntries),
-    hasUnmappedCounts: parts.mapping.quantity === undefined && hasUnmappedCounts(sheet, parts.mapping),
+    hasUnmappedCounts: hasUnmappedCounts(sheet, parts.mapping),
+    hasTotalWeights: format === 'other' && hasTotalWeights(sheet, parts.mapping),
     today: toCalendarDate(Date.now()),
     holdingSchema: z.compile(holdingFieldsSchema),
     findMetals: memoizeByText(findMetals),

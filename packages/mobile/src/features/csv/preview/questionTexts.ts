@@ -40,8 +40,8 @@ const QUESTION_TEXTS: { [Kind in QuestionKind]: QuestionText<Record<Answer<Kind>
     describe: (example) => `${example} could be grams or grains.`,
     labels: { g: 'Grams', grain: 'Grains' },
   },
-  fineWeightBasis: {
-    title: 'Is the fine weight for one piece?',
+  weightBasis: {
+    title: 'Is the weight for one piece?',
     describe: (example) => `${example} is on a row with several pieces.`,
     labels: { perUnit: 'For one piece', total: 'For the whole row' },
   },
