@@ -10,6 +10,11 @@ async function openSaleForm(page) {
   return member;
 }
 
+async function loseResponse(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 test('a partial sale shows its realized gain and can be undone', async ({ page }) => {
   await openSaleForm(page);
   await fillFields(page, { 'Pieces sold': '1', Proceeds: '4,200', Fees: '50' });
@@ -29,10 +34,6 @@ test('a partial sale shows its realized gain and can be undone', async ({ page }
 
 test('a whole sale whose response is lost keeps the input, and its retry makes one sale', async ({ page }) => {
   const { uid } = await openSaleForm(page);
-  async function loseResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
   await page.route('**/recordSale', loseResponse, { times: 1 });
   await fillFields(page, { Proceeds: '17000' });
   await tapButton(page, 'Record sale');
@@ -42,4 +43,16 @@ test('a whole sale whose response is lost keeps the input, and its retry makes o
   await tapButton(page, 'Record sale');
   await expect(getText(page, 'Add your first holding')).toBeVisible();
   expect((await firestore.collection(`users/${uid}/sales`).get()).size).toBe(1);
+});
+
+test('a sale edited after a lost response says that the earlier figures were recorded', async ({ page }) => {
+  await openSaleForm(page);
+  await page.route('**/recordSale', loseResponse, { times: 1 });
+  await fillFields(page, { 'Pieces sold': '1', Proceeds: '4200' });
+  await tapButton(page, 'Record sale');
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await fillFields(page, { Proceeds: '4300' });
+  await tapButton(page, 'Record sale');
+  await expect(getText(page, 'Already recorded, with your earlier figures')).toBeVisible();
 });

@@ -14,7 +14,16 @@ import { AiHistoryView } from './history/AiHistoryView';
 import { IdentifyResultView } from './identify/IdentifyResultView';
 import { IdentifyView } from './identify/IdentifyView';
 import { PriceResultView } from './price/PriceResultView';
+import { PriceScreen } from './price/PriceScreen';
 import { PriceView } from './price/PriceView';
+
+const mockGetPriceGuidance = jest.fn();
+const mockRequirePremium = jest.fn();
+jest.mock('../../services/backend/useCallable', () => ({
+  useCallable: ({ name }) => (name === 'getAiStatus' ? async () => ({ isAvailable: true }) : mockGetPriceGuidance),
+}));
+jest.mock('../membership/useRequirePremium', () => ({ useRequirePremium: () => mockRequirePremium }));
+jest.mock('../photos/usePickPhotos', () => ({ usePickPhotos: () => async () => ['local:photos/coin.jpg'] }));
 
 const IDENTIFY_RESULT = { item: matchCatalogItem(createTestItemEstimate()), confidence: 0.9, explanation: 'A leaf.' };
 const PREMIUM_ESTIMATE = { quantity: 1, lowPremiumPercent: 2, highPremiumPercent: 5 };
@@ -74,6 +83,14 @@ describe('a tool', () => {
     expect(onSubmit.mock.calls).toEqual([['Gold Sovereign'], ['Gold Sovereign']]);
   });
 
+  it('opens the Paywall when the server finds a free member at the limit', async () => {
+    mockGetPriceGuidance.mockRejectedValueOnce(new AppError('aiLimitReached', 'Test.'));
+    await renderScreen(<PriceScreen route={{}} />);
+    fireEvent.changeText(screen.getByLabelText('Description'), 'Gold Sovereign');
+    await pressButton('Get a price range');
+    expect(mockRequirePremium).toHaveBeenCalledWith('aiRequests');
+  });
+
   it('checks measurements while the AI is unavailable', async () => {
     const onCheckMeasurements = jest.fn();
     await renderScreen(<CounterfeitView blocker="unavailable" onCheckMeasurements={onCheckMeasurements} />);
@@ -82,6 +99,36 @@ describe('a tool', () => {
     fireEvent.changeText(screen.getByLabelText('Length (mm)'), '41');
     await pressButton('Check measurements');
     expect(onCheckMeasurements.mock.lastCall[0]).toMatchObject({ form: 'bar', weightGrams: '31.1', lengthMm: '41' });
+  });
+});
+
+describe.each([
+  ['Identify', (onSubmit) => <IdentifyView blocker={null} onSubmit={onSubmit} />, {}],
+  [
+    'Check with AI',
+    (onSubmit) => <CounterfeitView blocker={null} onCheckWithPhotos={onSubmit} />,
+    { 'Sold as': 'Gold Sovereign', 'Weight (g)': '7.98' },
+  ],
+])('the photo form of %s', (buttonLabel, createView, fieldTexts) => {
+  async function submitForm(onSubmit) {
+    await renderScreen(createView(onSubmit));
+    for (const [label, text] of Object.entries(fieldTexts)) fireEvent.changeText(screen.getByLabelText(label), text);
+    await pressButton('Add photo');
+    await pressButton(buttonLabel);
+  }
+
+  it('sends one request for a double tap', async () => {
+    const onSubmit = jest.fn(() => new Promise(jest.fn()));
+    await submitForm(onSubmit);
+    await pressButton(buttonLabel);
+    expect(onSubmit).toHaveBeenCalledTimes(1);
+  });
+
+  it('retries with the same input after a lost connection', async () => {
+    const onSubmit = jest.fn().mockRejectedValueOnce(new AppError('offline', 'Test.'));
+    await submitForm(onSubmit);
+    await pressButton('Retry');
+    expect(onSubmit.mock.calls[1]).toEqual(onSubmit.mock.calls[0]);
   });
 });
 

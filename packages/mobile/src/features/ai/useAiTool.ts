@@ -5,6 +5,7 @@ import { useRef } from 'react';
 
 import { getAiRequestsPath } from '@fineweight/core/ai/aiRequest';
 import { getAiStatusContract } from '@fineweight/core/ai/contracts';
+import { getErrorCode } from '@fineweight/core/common/appError';
 import { createId } from '@fineweight/core/common/id';
 import { useCallable } from '../../services/backend/useCallable';
 import { useRefetch } from '../../services/backend/useFetchedData';
@@ -39,6 +40,7 @@ export function useAiTool(): AiToolState {
   const navigation = useAppNavigation();
   const { uid } = useSession();
   const { remainingCount } = useAiQuota();
+  const plan = usePlan();
   const requirePremium = useRequirePremium();
   const refetch = useRefetch();
   const lastRequestRef = useRef<{ inputJson: string; requestId: string }>(undefined);
@@ -55,7 +57,12 @@ export function useAiTool(): AiToolState {
       // The server may have counted an earlier attempt whose response was lost. It then returns that result free.
       const isRepeat = lastRequestRef.current?.inputJson === JSON.stringify(input);
       if (remainingCount === 0 && !isRepeat && !(await requirePremium('aiRequests'))) return;
-      const request = await send(getRequestId(input));
+      const requestId = getRequestId(input);
+      const request = await send(requestId).catch(async (error: unknown) => {
+        if (getErrorCode(error) !== 'aiLimitReached' || plan === 'premium') throw error;
+        return (await requirePremium('aiRequests')) ? send(requestId) : null;
+      });
+      if (!request) return;
       refetch(getAiRequestsPath(uid));
       if (navigation.isFocused()) navigation.navigate('AiResult', { request });
     },

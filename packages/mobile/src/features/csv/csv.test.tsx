@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { MAX_FILE_BYTES } from '@fineweight/core/csv/sheet';
@@ -99,6 +99,16 @@ describe('CsvImportScreen', () => {
     await screen.findByText('401 holdings added');
     const [[first], [second]] = mockCallable.mock.calls;
     expect([first.rows.length, second.rows.length, second.importId]).toEqual([400, 1, first.importId]);
+  });
+
+  it('starts one import for a double tap', async () => {
+    mockCallable.mockResolvedValue({ createdCount: 1 });
+    await chooseFile(HEADER + BAR_ROW);
+    const importButton = await screen.findByRole('button', { name: 'Import 1 holding' });
+    fireEvent.press(importButton);
+    fireEvent.press(importButton);
+    await screen.findByText('1 holding added');
+    expect(mockCallable).toHaveBeenCalledTimes(1);
   });
 
   it('pauses when the server refuses a batch, and continues on request', async () => {

@@ -10,16 +10,13 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FactTable } from '../../ui/Facts';
 import { formatCalendarDate } from '../../ui/formatDate';
-import { formatMoney } from '../../ui/formatNumber';
-import { MetalArt } from '../../ui/MetalArt';
+import { formatMoney, formatPieces } from '../../ui/formatNumber';
+import { ItemHeading } from '../../ui/ItemHeading';
 import { OfflineBanner } from '../../ui/RemoteContent';
 import { Screen } from '../../ui/Screen';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { useCurrency } from '../auth/session';
 import { useMarketPrices } from '../markets/marketPrices';
 import { useBalanceFormat } from '../portfolio/balances';
-import { describePieces } from './describePieces';
 import { GainHeadline } from './GainHeadline';
 
 export interface SaleDetailViewProps {
@@ -39,24 +36,14 @@ export function SaleDetailView({ sale, onUndo }: SaleDetailViewProps): ReactNode
     );
   }
 
-  const { name, metal, form, proceeds, fees, currency, cost, costCurrency, soldAt, purchasedAt } = sale;
+  const { proceeds, fees, currency, cost, costCurrency, soldAt, purchasedAt } = sale;
   return (
     <Screen
       title="Sale"
       banner={<OfflineBanner />}
       footer={<Button fill variant="secondary" icon={Undo2} label="Undo sale" onPress={onUndo} />}
     >
-      <Row gap="md">
-        <MetalArt metal={metal} form={form} size={56} />
-        <Column fill>
-          <Text role="heading" variant="header">
-            {name}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {maskText(describePieces(sale))}
-          </Text>
-        </Column>
-      </Row>
+      <ItemHeading item={sale} subtitle={maskText(formatPieces(sale))} />
       <GainHeadline realizedGain={getRealizedGain([sale], userCurrency, prices)} />
       <FactTable
         facts={[

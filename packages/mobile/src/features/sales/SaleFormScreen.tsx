@@ -15,6 +15,10 @@ import { MissingHoldingView } from '../portfolio/MissingHoldingView';
 import { SaleFormView } from './SaleFormView';
 import { useSaleActions } from './useSaleActions';
 
+function hasTerms(sale: SaleTerms, terms: SaleTerms): boolean {
+  return (Object.keys(terms) as (keyof SaleTerms)[]).every((name) => sale[name] === terms[name]);
+}
+
 export function SaleFormScreen({ route }: RouteProps<'SaleForm'>): ReactNode {
   const { holdingId, ...initialTerms } = route.params;
   const navigation = useAppNavigation();
@@ -32,7 +36,9 @@ export function SaleFormScreen({ route }: RouteProps<'SaleForm'>): ReactNode {
       throw new AppError('holdingNotSynced', `Holding ${holdingId} has queued mutations.`);
     }
     const sale = await recordSale(saleId, holdingId, terms);
-    showToast('Sale recorded', { action: { label: 'Undo', onPress: () => undoSale(saleId).catch(showErrorToast) } });
+    // After a lost response, the server answers an edited retry with the sale that it recorded first.
+    const message = hasTerms(sale, terms) ? 'Sale recorded' : 'Already recorded, with your earlier figures';
+    showToast(message, { action: { label: 'Undo', onPress: () => undoSale(saleId).catch(showErrorToast) } });
 
     // The detail screen of a holding that was sold whole has nothing left to show.
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'HoldingDetail';

@@ -32,6 +32,12 @@ describe('SaleFormView', () => {
     expect(screen.getByText('+$1,200.00')).toBeOnTheScreen();
   });
 
+  it('masks the cost and the gain while balances are hidden', async () => {
+    const { store } = await renderForm();
+    await act(() => store.set(areBalancesHiddenAtom, true));
+    expect(screen.queryByText(/\$/)).toBeNull();
+  });
+
   it('refuses more pieces than are held', async () => {
     await renderForm();
     await userEvent.type(screen.getByLabelText('Pieces sold'), '0');

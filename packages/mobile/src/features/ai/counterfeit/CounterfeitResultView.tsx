@@ -1,4 +1,5 @@
 import type { CounterfeitResult, PhotoInspection } from '@fineweight/core/ai/counterfeitResult';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
@@ -11,13 +12,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { isUnsure } from '@fineweight/core/ai/identifiedItem';
 import { Divider } from '../../../ui/Card';
-import { ListRow } from '../../../ui/ListRow';
+import { Icon } from '../../../ui/Icon';
+import { ItemHeading } from '../../../ui/ItemHeading';
 import { useAppNavigation } from '../../../ui/navigation';
 import { Notice } from '../../../ui/Notice';
 import { SectionHeader } from '../../../ui/SectionHeader';
+import { Column, Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { ResultFrame } from '../ResultFrame';
-import { formatConfidence, ItemHeading } from '../ResultParts';
+import { formatConfidence } from '../ResultParts';
 import { CheckRow } from './CheckRow';
 import { describeRisk, getPieceName, MEASUREMENT_LIMITS, RISK_TITLES } from './riskText';
 
@@ -27,6 +31,21 @@ const RISK_STYLES = {
   inconclusive: { tone: 'warning', icon: CircleQuestionMark },
   noFlags: { tone: 'gain', icon: Ruler },
 } as const;
+
+/** Unlike a list row, it never truncates the model's text. */
+function Finding({ icon, title, detail }: { icon: LucideIcon; title: string; detail: string }): ReactNode {
+  return (
+    <Row accessible inset gap="md">
+      <Icon icon={icon} size={20} color="accentText" />
+      <Column fill>
+        <Text variant="bodyMedium">{title}</Text>
+        <Text variant="secondary" color="textMuted">
+          {detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 function PhotoFindings({ inspection, photoUrls }: { inspection: PhotoInspection; photoUrls: string[] }): ReactNode {
   const navigation = useAppNavigation();
@@ -38,22 +57,18 @@ function PhotoFindings({ inspection, photoUrls }: { inspection: PhotoInspection;
         action={{ label: 'View photos', onPress: () => navigation.navigate('PhotoViewer', { urls: photoUrls }) }}
       />
       {flags.map((flag, index) => (
-        <ListRow
+        <Finding
           key={index}
           icon={Eye}
           title={flag.description}
-          subtitle={`${isUnsure(flag.confidence) ? 'Unsure · ' : ''}${formatConfidence(flag.confidence)}`}
+          detail={`${isUnsure(flag.confidence) ? 'Unsure · ' : ''}${formatConfidence(flag.confidence)}`}
         />
       ))}
       {isUnsure(confidence) && (
-        <ListRow
-          icon={CircleQuestionMark}
-          title="Unsure"
-          subtitle="These photos are hard to judge. Try sharper ones."
-        />
+        <Finding icon={CircleQuestionMark} title="Unsure" detail="These photos are hard to judge. Try sharper ones." />
       )}
       {!isUnsure(confidence) && flags.length === 0 && (
-        <ListRow icon={Eye} title="Nothing stood out" subtitle={formatConfidence(confidence)} />
+        <Finding icon={Eye} title="Nothing stood out" detail={formatConfidence(confidence)} />
       )}
     </View>
   );
@@ -92,4 +107,4 @@ export function CounterfeitResultView({ result, photoUrls = [], onDelete }: Coun
   );
 }
 
-const styles = StyleSheet.create({ findings: { marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({ findings: { marginHorizontal: -SPACING.lg, gap: SPACING.sm } });

@@ -8,9 +8,9 @@ import { toDecimalInput } from '@fineweight/core/common/decimalInput';
 import { FieldRow } from '../../../ui/form/Field';
 import { FormSelectField, FormTextField } from '../../../ui/form/FormFields';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
+import { ItemHeading } from '../../../ui/ItemHeading';
 import { METAL_OPTIONS, PRODUCT_FORM_OPTIONS } from '../../../ui/option';
 import { CatalogNameField, describeProduct } from '../../portfolio/form/CatalogNameField';
-import { ItemHeading } from '../ResultParts';
 
 const WATER_INSTRUCTIONS =
   'Zero the scale with a cup of water on it, then hang the piece under the surface on a thread, touching nothing.';

@@ -8,13 +8,17 @@ import { useAiTool } from '../useAiTool';
 import { PriceView } from './PriceView';
 
 export function PriceScreen({ route }: RouteProps<'AiPrice'>): ReactNode {
+  const formKey = route.params?.formKey;
   const { blocker, submitRequest } = useAiTool();
   const currency = useCurrency();
   const getPriceGuidance = useCallable(getPriceGuidanceContract);
 
   function submitDescription(description: string): Promise<void> {
-    return submitRequest(description, (requestId) => getPriceGuidance({ requestId, description, currency }));
+    // A new form asks again at the current spot price, also for the same description.
+    return submitRequest({ description, currency, formKey }, (requestId) =>
+      getPriceGuidance({ requestId, description, currency }),
+    );
   }
 
-  return <PriceView key={route.params?.formKey} blocker={blocker} onSubmit={submitDescription} />;
+  return <PriceView key={formKey} blocker={blocker} onSubmit={submitDescription} />;
 }

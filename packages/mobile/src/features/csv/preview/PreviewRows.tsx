@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCalendarDate } from '../../../ui/formatDate';
-import { formatExactNumber, formatMoney, formatNumber } from '../../../ui/formatNumber';
+import { formatExactNumber, formatMoney, formatNumber, formatPieces } from '../../../ui/formatNumber';
 import { ListRow } from '../../../ui/ListRow';
 import { MetalArt } from '../../../ui/MetalArt';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SPACING, useTheme } from '../../../ui/theme';
-import { describePieces } from '../../sales/describePieces';
 
 export function PlannedHoldingRow({ fields }: { fields: HoldingFields }): ReactNode {
   const { name, metal, form, purity, totalCost, costCurrency, purchasedAt } = fields;
@@ -19,7 +18,7 @@ export function PlannedHoldingRow({ fields }: { fields: HoldingFields }): ReactN
     <ListRow
       leading={<MetalArt metal={metal} form={form} />}
       title={name}
-      subtitle={`${describePieces(fields)} · ${formatExactNumber(purity)}`}
+      subtitle={`${formatPieces(fields)} · ${formatExactNumber(purity)}`}
       trailing={
         <Column align="flex-end">
           <Text variant="bodyMedium" isTabular>
