@@ -9,7 +9,7 @@ import {
   tapSheetButton,
   test,
 } from './support/app';
-import { createUniqueWord } from './support/messages';
+import { createUniqueWord } from './support/listings';
 import { createMember } from './support/server';
 
 async function openDealers(page) {

@@ -65,6 +65,46 @@ test('a draft made from a holding survives a failed upload and a restart', async
   await expect(getButton(page, 'Record the sale in your stack')).toBeVisible();
 });
 
+test('a publish refused at the limit resumes after an upgrade, and the listing is edited and deleted', async ({
+  page,
+}) => {
+  const member = await createMember();
+  await addHoldings(member.uid, [{ name: 'Estate Maple' }]);
+  await signIn(page, member);
+  await tapButton(page, /Estate Maple/);
+  await tapButton(page, 'List for sale');
+  await addPhoto(page);
+  await fillFields(page, { 'Asking price': '4315' });
+
+  await test.step('the limit is reached while the form is open', async () => {
+    await addListings(member.uid, [{}, {}, {}]);
+    await tapButton(page, 'Publish');
+    await tapButton(page, 'Continue with Yearly');
+    await expect(getText(page, '$4,315.00')).toBeVisible();
+  });
+
+  await test.step('an edit is retried after a lost connection', async () => {
+    await tapButton(page, 'Edit');
+    await fillFields(page, { 'Asking price': '4290' });
+    await page.route('**/updateListing', (route) => route.abort(), { times: 1 });
+    await tapButton(page, 'Save');
+    await expect(getText(page, 'Something went wrong. Check your connection and try again.')).toBeVisible();
+    await getButton(page, 'Save').dblclick();
+    await expect(getText(page, '$4,290.00')).toBeVisible();
+  });
+
+  await test.step('a deleted listing moves to the ended ones', async () => {
+    await tapButton(page, 'Delete listing');
+    await tapSheetButton(page, 'Delete');
+    await expect(getButton(page, 'List for sale')).toBeVisible();
+    await tapButton(page, 'Back');
+    await openTab(page, 'Marketplace');
+    await tapButton(page, 'My listings');
+    await page.getByRole('radio', { name: 'Ended' }).click();
+    await expect(getButton(page, /Estate Maple.*Deleted/)).toBeVisible();
+  });
+});
+
 test("search, a price range and a sort combine in the member's currency", async ({ page }) => {
   const word = createUniqueWord();
   const eagle = { title: `Silver Eagle ${word}`, metal: 'silver' };

@@ -88,10 +88,20 @@ test('offer, counter, accept and confirm sell the listing and prefill both stack
 
   await expect(getText(page, 'No longer available')).toBeVisible();
   expect((await firestore.doc(getListingPath(listing.id)).get()).get('status')).toBe('sold');
-  await tapButton(page, 'Add to my stack');
-  await expect(getField(page, 'Cost')).toHaveValue('4280');
-  await tapButton(sellerPage, 'Record the sale');
-  await expect(getField(sellerPage, 'Proceeds')).toHaveValue(/^4280/);
+
+  await test.step('the buyer adds the holding once', async () => {
+    await tapButton(page, 'Add to my stack');
+    await expect(getField(page, 'Cost')).toHaveValue('4280');
+    await tapButton(page, 'Save');
+    await expect(getButton(page, 'View holding')).toBeVisible();
+  });
+
+  await test.step('the seller records the sale once', async () => {
+    await tapButton(sellerPage, 'Record the sale');
+    await expect(getField(sellerPage, 'Proceeds')).toHaveValue(/^4280/);
+    await tapButton(sellerPage, 'Record sale');
+    await expect(getText(sellerPage, 'You both confirmed, and the listing is marked as sold.')).toBeVisible();
+  });
 });
 
 test('a message written offline stays not sent across a restart, and its retry sends it once', async ({ page }) => {

@@ -1,17 +1,10 @@
-import { createId } from '@fineweight/core/common/id';
 import { createTestListing } from '@fineweight/core/test/listingFixtures';
 import { createListingConversation, createTestMessage, createTextContent } from '@fineweight/core/test/messageFixtures';
 import { storeConversation } from '../../packages/functions/dev/storeConversation';
 import { storeListings } from '../../packages/functions/dev/storeListings';
 import { fillFields, openTab, tapButton } from './app';
+import { createUniqueWord, searchMarketplace } from './listings';
 import { createMember } from './server';
-
-/** Returns letters that no other test's data contains, for a search of a shared collection. */
-export function createUniqueWord() {
-  return `Z${createId()
-    .slice(0, 8)
-    .replace(/\d/g, (digit) => 'ghijklmnop'[digit])}`;
-}
 
 /** Creates Sam, who sells a Gold Maple Leaf at $4,315, and Bea, who might buy it. */
 export async function createTradingPair(listingOverrides = {}, buyerOptions = {}) {
@@ -34,8 +27,7 @@ export async function addSellerMessages({ seller, buyer, listing }, texts) {
 }
 
 export async function openListing(page, { title }) {
-  await openTab(page, 'Marketplace');
-  await fillFields(page, { 'Search listings': title });
+  await searchMarketplace(page, title);
   await tapButton(page, new RegExp(title));
 }
 

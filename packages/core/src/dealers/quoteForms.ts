@@ -3,7 +3,7 @@ import type { DecimalSeparator } from '../common/decimalInput';
 import type { QuoteAnswerFields, QuoteRequestFields } from './quote';
 
 import { integerInputSchema } from '../common/decimalInput';
-import { createPriceInputSchema } from '../messages/priceInput';
+import { createPriceInputSchema } from '../marketplace/priceInput';
 import { quoteAnswerFieldsSchema, quoteRequestFieldsSchema } from './quote';
 
 export type QuoteRequestFormValues = Omit<QuoteRequestFields, 'quantity'> & { quantity: string };

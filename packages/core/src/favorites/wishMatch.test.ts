@@ -35,6 +35,14 @@ describe('matchesWish', () => {
     expect(isMatch(wishFields)).toBe(false);
   });
 
+  it.each([
+    ['1 oz Britannia', true],
+    ['10 oz Britannia', false],
+    ['1/10 oz Britannia', false],
+  ])('compares the number of a "1 oz" wish exactly with "%s"', (title, expectedMatch) => {
+    expect(isMatch({ description: '1 oz Britannia' }, { title })).toBe(expectedMatch);
+  });
+
   it('refuses a trade-only listing for a wish with a maximum price', () => {
     expect(isMatch({ maxPrice: '5000' }, { type: 'trade', askPrice: null })).toBe(false);
   });

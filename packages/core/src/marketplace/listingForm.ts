@@ -5,9 +5,10 @@ import type { ListingFields } from './listing';
 
 import { z } from 'zod';
 
-import { createDecimalInputSchema, toDecimalInput } from '../common/decimalInput';
+import { toDecimalInput } from '../common/decimalInput';
 import { createMetalContentInputShape, toMetalContentInput } from '../common/metalContentInput';
-import { listingFieldsShape, MAX_LISTING_PHOTOS, MAX_TITLE_LENGTH, priceSchema } from './listing';
+import { listingFieldsShape, MAX_LISTING_PHOTOS, MAX_TITLE_LENGTH } from './listing';
+import { createPriceInputSchema } from './priceInput';
 
 /** The form's state, valid or not, as a draft stores it. Numbers are the text as typed. */
 export const listingFormValuesSchema = z.object({
@@ -22,15 +23,6 @@ export const listingFormValuesSchema = z.object({
 });
 export type ListingFormValues = z.infer<typeof listingFormValuesSchema>;
 
-export function createAskPriceInputSchema(separator: DecimalSeparator): z.ZodType<string, string> {
-  return z
-    .string()
-    .trim()
-    .min(1, 'Enter your asking price.')
-    .pipe(createDecimalInputSchema('money', separator))
-    .pipe(priceSchema);
-}
-
 /**
  * Converts the typed text, then validates it with the same field schemas as the server. The resulting
  * `photoUrls` can hold local URIs, which must be uploaded first.
@@ -43,7 +35,7 @@ export function createListingFormSchema(separator: DecimalSeparator): z.ZodType<
   });
   const pricedSchema = sharedSchema.extend({
     type: z.enum(['sale', 'both']),
-    askPrice: createAskPriceInputSchema(separator),
+    askPrice: createPriceInputSchema(separator),
   });
   // A price typed before switching to trade-only is dropped, not validated.
   const tradeSchema = sharedSchema.extend({ type: z.literal('trade'), askPrice: z.string().transform(() => null) });

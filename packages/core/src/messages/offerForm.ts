@@ -4,8 +4,8 @@ import type { OfferTerms, OfferType } from './offer';
 
 import { z } from 'zod';
 
+import { createPriceInputSchema } from '../marketplace/priceInput';
 import { tradeDescriptionSchema } from './offer';
-import { createPriceInputSchema } from './priceInput';
 
 /** Only the field that belongs to `type` is validated. The other keeps its text for a switch back. */
 export interface OfferFormValues {

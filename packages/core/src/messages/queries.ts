@@ -39,6 +39,20 @@ export function createUnreadConversationsQuery(uid: string): QuerySpec<Conversat
   };
 }
 
+/** Returns the conversation in which an offer on the listing was accepted, if there is one. */
+export function createListingDealQuery(sellerId: string, listingId: string): QuerySpec<Conversation> {
+  return {
+    path: CONVERSATIONS_PATH,
+    filters: [
+      ['participantIds', 'array-contains', sellerId],
+      ['listingId', '==', listingId],
+      ['offer.status', 'in', ['accepted', 'completed']],
+    ],
+    orderBy: [['lastMessageAt', 'desc']],
+    limit: 1,
+  };
+}
+
 export function createMessagesQuery(conversationId: string): QuerySpec<Message> {
   return { path: getMessagesPath(conversationId), orderBy: [['sequence', 'desc']], limit: MESSAGE_PAGE_SIZE };
 }

@@ -1,6 +1,7 @@
 import {
   createBlockedUsersQuery,
   createConversationsQuery,
+  createListingDealQuery,
   createMessagesQuery,
   createSavedRepliesQuery,
   createUnreadConversationsQuery,
@@ -9,6 +10,7 @@ import {
 export const querySamples = {
   createConversationsQuery: [createConversationsQuery('uid')],
   createUnreadConversationsQuery: [createUnreadConversationsQuery('uid')],
+  createListingDealQuery: [createListingDealQuery('uid', 'listingId')],
   createMessagesQuery: [createMessagesQuery('conversationId')],
   createBlockedUsersQuery: [createBlockedUsersQuery('uid')],
   createSavedRepliesQuery: [createSavedRepliesQuery('uid')],

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { httpsCallableFromURL } from 'firebase/functions';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { HOUR_MS } from '@fineweight/core/common/time';
@@ -8,23 +9,23 @@ import {
   createTestDealer,
   createTestQuote,
 } from '@fineweight/core/test/dealerFixtures';
+import { createPages } from '../../../test/remoteStates';
 import { renderScreen, TEST_UID } from '../../../test/renderScreen';
 import { AdminDealersView } from './admin/AdminDealersView';
+import { DealerRefusalScreen } from './admin/DealerRefusalScreen';
 import { DealerReviewView } from './admin/DealerReviewView';
 import { DealerApplicationFormView } from './application/DealerApplicationFormView';
 import { DealerApplicationView } from './application/DealerApplicationView';
 import { DealerProfileView } from './directory/DealerProfileView';
 import { DealersView, NO_DEALER_FILTER } from './directory/DealersView';
-import { QuoteAnswerFormView } from './quotes/QuoteAnswerFormView';
+import { QuoteAnswerFormScreen } from './quotes/QuoteAnswerFormScreen';
 import { QuoteListView } from './quotes/QuoteListView';
-import { QuoteRequestFormView } from './quotes/QuoteRequestFormView';
+import { QuoteRequestFormScreen } from './quotes/QuoteRequestFormScreen';
+
+jest.mock('firebase/functions', () => ({ httpsCallableFromURL: jest.fn() }));
 
 function toReady(data) {
   return { status: 'ready', data };
-}
-
-function createPages(items) {
-  return toReady({ items, hasMore: false, hasLoadMoreFailed: false });
 }
 
 function getButton(name) {
@@ -123,27 +124,78 @@ describe('QuoteListView', () => {
   });
 });
 
-describe.each([
-  [DealerApplicationFormView, { initialFields: createTestApplicationFields() }, 'City', 'Tucson', 'Send application'],
-  [QuoteRequestFormView, { businessName: 'Lantern Bullion' }, 'Items', 'Sovereigns', 'Send request'],
-  [QuoteAnswerFormView, { request: createTestQuote() }, 'Total price', '1665', 'Send quote'],
-])('%p', (FormView, props, fieldLabel, text, submitLabel) => {
+describe('DealerApplicationFormView', () => {
   async function submitForm(onSubmit) {
-    await renderScreen(<FormView {...props} onSubmit={onSubmit} />);
-    await fireEventAsync.changeText(screen.getByLabelText(fieldLabel), text);
-    await userEvent.press(getButton(submitLabel));
+    await renderScreen(<DealerApplicationFormView initialFields={createTestApplicationFields()} onSubmit={onSubmit} />);
+    await fireEventAsync.changeText(screen.getByLabelText('City'), 'Tucson');
+    await userEvent.press(getButton('Send application'));
   }
 
   it('keeps the input after a lost connection', async () => {
     await submitForm(jest.fn().mockRejectedValue(new AppError('offline', 'No connection.')));
     await screen.findByText(/You're offline/);
-    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue(text);
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Tucson');
   });
 
   it('submits once for a double tap', async () => {
     const onSubmit = jest.fn(() => new Promise(() => undefined));
     await submitForm(onSubmit);
-    await userEvent.press(getButton(submitLabel));
+    await userEvent.press(getButton('Send application'));
     expect(onSubmit).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a form that invokes a callable', () => {
+  const QUOTE_REQUEST_FORM = {
+    name: 'quote request',
+    element: <QuoteRequestFormScreen route={{ params: { dealerId: 'dealer', businessName: 'Lantern Bullion' } }} />,
+    fieldLabel: 'Items',
+    submitLabel: 'Send request',
+    idField: 'quoteId',
+  };
+  const QUOTE_ANSWER_FORM = {
+    name: 'quote answer',
+    element: <QuoteAnswerFormScreen route={{ params: { quote: createTestQuote() } }} />,
+    fieldLabel: 'Total price',
+    submitLabel: 'Send quote',
+    idField: 'answerId',
+  };
+  const REFUSAL_FORM = {
+    name: 'refusal',
+    element: <DealerRefusalScreen route={{ params: { dealerId: 'dealer', submissionId: 'id', action: 'reject' } }} />,
+    fieldLabel: 'Reason',
+    submitLabel: 'Reject application',
+  };
+  const FORMS = [QUOTE_REQUEST_FORM, QUOTE_ANSWER_FORM, REFUSAL_FORM];
+
+  async function submitForm({ element, fieldLabel, submitLabel }, callable) {
+    httpsCallableFromURL.mockReturnValue(callable);
+    await renderScreen(element);
+    await fireEventAsync.changeText(screen.getByLabelText(fieldLabel), '16650');
+    await userEvent.press(getButton(submitLabel));
+  }
+
+  it.each(FORMS)('repeats the same $name after a lost connection', async (form) => {
+    const callable = jest.fn().mockRejectedValue(new Error('Connection lost.'));
+    await submitForm(form, callable);
+    await screen.findByText(/Check your connection/);
+    await userEvent.press(getButton(form.submitLabel));
+    expect(callable.mock.calls[1]).toEqual(callable.mock.calls[0]);
+  });
+
+  it.each(FORMS)('sends one $name for a double tap', async (form) => {
+    const callable = jest.fn(() => new Promise(() => undefined));
+    await submitForm(form, callable);
+    await userEvent.press(getButton(form.submitLabel));
+    expect(callable).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([QUOTE_REQUEST_FORM, QUOTE_ANSWER_FORM])('sends a corrected $name under a new id', async (form) => {
+    const callable = jest.fn().mockRejectedValue(new Error('Connection lost.'));
+    await submitForm(form, callable);
+    await fireEventAsync.changeText(screen.getByLabelText(form.fieldLabel), '1665');
+    await userEvent.press(getButton(form.submitLabel));
+    const [[firstRequest], [secondRequest]] = callable.mock.calls;
+    expect(secondRequest[form.idField]).not.toBe(firstRequest[form.idField]);
   });
 });

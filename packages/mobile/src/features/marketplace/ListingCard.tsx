@@ -32,7 +32,7 @@ export function ListingCard({ listing }: ListingCardProps): ReactNode {
 
   return (
     <Card isFlush style={styles.card}>
-      <Touchable onPress={() => navigation.push('ListingDetail', { listingId: id })}>
+      <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: id })}>
         <View aria-hidden style={[styles.picture, { backgroundColor: colors.surfaceRaised }]}>
           {photoUrl ? (
             <Photo url={photoUrl} rendition="thumbnail" fallback={art} style={StyleSheet.absoluteFill} />

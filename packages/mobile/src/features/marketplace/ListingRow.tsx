@@ -23,7 +23,7 @@ export function ListingRow({ id, title, metal, form, photoUrl, trailing, childre
   const { colors } = useTheme();
   return (
     <Row style={[styles.row, { borderColor: colors.border }]}>
-      <Touchable onPress={() => navigation.push('ListingDetail', { listingId: id })} style={styles.touchArea}>
+      <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: id })} style={styles.touchArea}>
         <ItemThumbnail url={photoUrl} metal={metal} form={form} size={60} />
         <Column fill style={styles.details}>
           <Text variant="bodyMedium" numberOfLines={2}>

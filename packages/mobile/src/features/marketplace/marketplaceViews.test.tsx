@@ -1,23 +1,25 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { httpsCallableFromURL } from 'firebase/functions';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { toListingPreview } from '@fineweight/core/marketplace/listing';
 import { DEFAULT_SEARCH_CRITERIA } from '@fineweight/core/marketplace/searchCriteria';
 import { createTestListing } from '@fineweight/core/test/listingFixtures';
 import { answerPrompt } from '../../../test/answerPrompt';
+import { createPages } from '../../../test/remoteStates';
 import { renderScreen, TEST_UID } from '../../../test/renderScreen';
+import { blockedUidsAtom } from '../messages/blockedMembers';
+import { MarketplaceScreen } from './browse/MarketplaceScreen';
 import { MarketplaceView } from './browse/MarketplaceView';
 import { ListingDetailView } from './detail/ListingDetailView';
 import { ListingLoader } from './ListingLoader';
 import { MyListingsView } from './myListings/MyListingsView';
 import { MemberProfileView } from './profile/MemberProfileView';
 
+jest.mock('firebase/functions', () => ({ httpsCallableFromURL: jest.fn() }));
+
 function toReady(data) {
   return { status: 'ready', data };
-}
-
-function toPages(items) {
-  return toReady({ items, hasMore: false, hasLoadMoreFailed: false, loadMore: jest.fn(), refresh: jest.fn() });
 }
 
 function getButton(name) {
@@ -30,7 +32,7 @@ describe('MarketplaceView', () => {
     const view = (
       <MarketplaceView
         criteria={{ ...DEFAULT_SEARCH_CRITERIA, ...criteria }}
-        results={toPages([toListingPreview(createTestListing(listing))])}
+        results={createPages([toListingPreview(createTestListing(listing))])}
         onChangeCriteria={onChangeCriteria}
         {...props}
       />
@@ -42,7 +44,7 @@ describe('MarketplaceView', () => {
   it.each([
     ['a skeleton while loading', { status: 'loading' }, () => screen.getByLabelText('Loading')],
     ['Retry after a failure', { status: 'error', error: new AppError('unexpected', '') }, () => getButton('Retry')],
-    ['an invitation when nothing is listed', toPages([]), () => getButton('Create a listing')],
+    ['an invitation when nothing is listed', createPages([]), () => getButton('Create a listing')],
   ])('shows %s', async (_description, results, getElement) => {
     await renderMarketplace({ results });
     expect(getElement()).toBeOnTheScreen();
@@ -74,7 +76,7 @@ describe('MarketplaceView', () => {
   });
 
   it('offers to clear a search without results', async () => {
-    const onChangeCriteria = await renderMarketplace({ results: toPages([]), criteria: { text: 'rhodium' } });
+    const onChangeCriteria = await renderMarketplace({ results: createPages([]), criteria: { text: 'rhodium' } });
     await userEvent.press(getButton('Clear search and filters'));
     expect(onChangeCriteria).toHaveBeenCalledWith(DEFAULT_SEARCH_CRITERIA);
   });
@@ -99,6 +101,18 @@ describe('MarketplaceView', () => {
     await userEvent.paste(screen.getByLabelText('Max price (USD)'), '400');
     await userEvent.press(getButton('Show listings'));
     expect(screen.getByText('Enter at least the minimum.')).toBeOnTheScreen();
+  });
+});
+
+describe('MarketplaceScreen', () => {
+  it('hides the listings of a blocked seller', async () => {
+    const listings = ['blocked', 'other'].map((sellerId) => createTestListing({ sellerId, title: `From ${sellerId}` }));
+    const response = { items: listings.map(toListingPreview), nextCursor: null };
+    httpsCallableFromURL.mockReturnValue(async () => ({ data: response }));
+    const { store } = await renderScreen(<MarketplaceScreen />);
+    await screen.findByText('From blocked');
+    await act(() => store.set(blockedUidsAtom, ['blocked']));
+    expect(screen.getByText(/^From /)).toHaveTextContent('From other');
   });
 });
 
@@ -155,7 +169,11 @@ describe('MyListingsView', () => {
   function renderMyListings(openCount, endedListings = []) {
     const openListings = Array.from({ length: openCount }, () => createTestListing());
     return renderScreen(
-      <MyListingsView openListings={toReady(openListings)} endedListings={toPages(endedListings)} listingLimit={3} />,
+      <MyListingsView
+        openListings={toReady(openListings)}
+        endedListings={createPages(endedListings)}
+        listingLimit={3}
+      />,
     );
   }
 

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { httpsCallableFromURL } from 'firebase/functions';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fineweight/core/common/time';
@@ -17,8 +18,11 @@ import { MessagesView } from './list/MessagesView';
 import { OfferFormView } from './offers/OfferFormView';
 import { draftTextsAtom, outboxAtom } from './outbox';
 import { SavedRepliesView } from './savedReplies/SavedRepliesView';
+import { SavedReplyFormScreen } from './savedReplies/SavedReplyFormScreen';
 import { ConversationView } from './thread/ConversationView';
 import { useOutbox } from './thread/useOutbox';
+
+jest.mock('firebase/functions', () => ({ httpsCallableFromURL: jest.fn() }));
 
 const CONVERSATION = createListingConversation(TEST_UID);
 const SELLER = {
@@ -167,6 +171,13 @@ describe('sending a message', () => {
     expect(deliver).toHaveBeenCalledTimes(1);
   });
 
+  it('sends it once for a double tap', async () => {
+    const { store } = await renderThread({ deliver: () => new Promise(() => undefined) });
+    await sendText('Any rim marks?');
+    await fireEventAsync.press(getButton('Send'));
+    expect(store.get(outboxAtom)).toHaveLength(1);
+  });
+
   it('retries a failed message under the same id', async () => {
     const deliver = jest.fn().mockRejectedValueOnce(offlineError);
     await renderThread({ deliver });
@@ -266,6 +277,30 @@ describe('SavedRepliesView', () => {
     const replies = Array.from({ length: 20 }, (_, index) => ({ id: `${index}`, text: `Reply ${index}` }));
     await renderScreen(<SavedRepliesView replies={{ status: 'ready', data: replies }} />);
     expect(getButton(/most allowed/)).toBeDisabled();
+  });
+});
+
+describe('SavedReplyFormScreen', () => {
+  async function saveReply(callable) {
+    httpsCallableFromURL.mockReturnValue(callable);
+    await renderScreen(<SavedReplyFormScreen route={{ params: {} }} />);
+    await fireEventAsync.changeText(screen.getByLabelText('Reply'), 'I ship on Mondays.');
+    await userEvent.press(getButton('Save'));
+  }
+
+  it('repeats the same request after a lost connection', async () => {
+    const callable = jest.fn().mockRejectedValue(new Error('Connection lost.'));
+    await saveReply(callable);
+    await screen.findByText(/Check your connection/);
+    await userEvent.press(getButton('Save'));
+    expect(callable.mock.calls[1]).toEqual(callable.mock.calls[0]);
+  });
+
+  it('saves once for a double tap', async () => {
+    const callable = jest.fn(() => new Promise(() => undefined));
+    await saveReply(callable);
+    await userEvent.press(getButton('Save'));
+    expect(callable).toHaveBeenCalledTimes(1);
   });
 });
 

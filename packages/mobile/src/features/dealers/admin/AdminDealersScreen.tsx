@@ -5,7 +5,7 @@ import type { ApplicationGroup } from './AdminDealersView';
 import { useState } from 'react';
 
 import { createDealerApplicationsQuery } from '@fineweight/core/dealers/queries';
-import { usePagedQuery } from '../../../services/backend/useFetchedData';
+import { useFreshPages } from '../../../services/backend/useFreshPages';
 import { useAppNavigation } from '../../../ui/navigation';
 import { AdminDealersView } from './AdminDealersView';
 
@@ -18,7 +18,7 @@ const STATUSES_BY_GROUP: Record<ApplicationGroup, DealerStatus[]> = {
 export function AdminDealersScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [group, setGroup] = useState<ApplicationGroup>('pending');
-  const applications = usePagedQuery(createDealerApplicationsQuery(STATUSES_BY_GROUP[group]));
+  const applications = useFreshPages(createDealerApplicationsQuery(STATUSES_BY_GROUP[group]));
   return (
     <AdminDealersView
       group={group}

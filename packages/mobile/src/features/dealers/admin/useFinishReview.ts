@@ -13,6 +13,6 @@ export function useFinishReview(dealerId: string): (toastMessage: string) => voi
     const paths = [DEALER_APPLICATIONS_PATH, DEALERS_PATH, getDealerPath(dealerId), getReputationPath(dealerId)];
     for (const path of paths) refetch(path);
     showToast(toastMessage);
-    navigation.popTo('AdminDealers');
+    if (navigation.isFocused()) navigation.popTo('AdminDealers');
   };
 }

@@ -1,7 +1,6 @@
 import type { QuoteAnswerFields, QuoteRequestFields } from '@fineweight/core/dealers/quote';
 import type { ReactNode } from 'react';
 
-import { CURRENCIES } from '@fineweight/core/common/currency';
 import { MAX_QUOTE_VALIDITY_MINUTES } from '@fineweight/core/dealers/quote';
 import { createQuoteAnswerFormSchema } from '@fineweight/core/dealers/quoteForms';
 import { Card } from '../../../ui/Card';
@@ -10,11 +9,10 @@ import { FormSegmentedField, FormSelectField, FormTextField } from '../../../ui/
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
+import { CURRENCY_CODE_OPTIONS } from '../../../ui/option';
 import { Text } from '../../../ui/Text';
 import { useCurrency } from '../../auth/session';
 import { formatQuoteDirection } from './formatQuote';
-
-const CURRENCY_CODE_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 const VALIDITY_OPTIONS = [
   { value: 15, label: '15 min' },

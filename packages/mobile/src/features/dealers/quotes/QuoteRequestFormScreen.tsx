@@ -2,12 +2,10 @@ import type { QuoteRequestFields } from '@fineweight/core/dealers/quote';
 import type { ReactNode } from 'react';
 import type { RouteProps } from '../../../ui/navigation';
 
-import { useState } from 'react';
-
-import { createId } from '@fineweight/core/common/id';
 import { requestQuoteContract } from '@fineweight/core/dealers/contracts';
 import { useCallable } from '../../../services/backend/useCallable';
 import { useAppNavigation } from '../../../ui/navigation';
+import { useSubmissionId } from '../../messages/useSubmissionId';
 import { useRequestPushPermission } from '../../notifications/useRequestPushPermission';
 import { QuoteRequestFormView } from './QuoteRequestFormView';
 
@@ -16,11 +14,11 @@ export function QuoteRequestFormScreen({ route }: RouteProps<'QuoteRequestForm'>
   const navigation = useAppNavigation();
   const requestQuote = useCallable(requestQuoteContract);
   const requestPushPermission = useRequestPushPermission();
-  const [quoteId] = useState(createId);
+  const getQuoteId = useSubmissionId();
 
   async function sendRequest(fields: QuoteRequestFields): Promise<void> {
-    const { conversationId } = await requestQuote({ ...fields, quoteId, dealerId });
-    navigation.replace('Conversation', { conversationId });
+    const { conversationId } = await requestQuote({ ...fields, quoteId: getQuoteId(fields), dealerId });
+    if (navigation.isFocused()) navigation.replace('Conversation', { conversationId });
     void requestPushPermission();
   }
 

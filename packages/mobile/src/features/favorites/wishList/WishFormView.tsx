@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 
 import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
-import { FormProvider } from 'react-hook-form';
 
 import { createWishFormSchema, toWishFormValues } from '@fineweight/core/favorites/wishItem';
-import { Button, IconButton } from '../../../ui/Button';
+import { IconButton } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/form/Field';
 import { FormSelectField, FormTextField } from '../../../ui/form/FormFields';
-import { useDiscardGuard } from '../../../ui/form/useDiscardGuard';
+import { FormScreen } from '../../../ui/form/FormScreen';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
-import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/Notice';
 import { METAL_OPTIONS, PRODUCT_FORM_OPTIONS } from '../../../ui/option';
 import { usePrompts } from '../../../ui/prompts';
-import { Screen } from '../../../ui/Screen';
-import { usePendingAction } from '../../../ui/usePendingAction';
 import { useCurrency } from '../../auth/session';
 
 const wishFormSchema = createWishFormSchema(DECIMAL_SEPARATOR);
@@ -31,45 +28,44 @@ export interface WishFormViewProps {
 export function WishFormView({ wish, onSave, onDelete }: WishFormViewProps): ReactNode {
   const { confirmAction } = usePrompts();
   const defaultValues = toWishFormValues(wish ?? {}, useCurrency(), DECIMAL_SEPARATOR);
-  const { form, submit, submitError } = useSchemaForm({ schema: wishFormSchema, defaultValues, onSubmit: onSave });
+  const schemaForm = useSchemaForm({ schema: wishFormSchema, defaultValues, onSubmit: onSave });
 
-  const deletion = usePendingAction(async () => {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Delete this wish?',
       message: "It leaves your profile, and you won't hear about new matches.",
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await onDelete();
-  });
-  const { isDirty, isSubmitting } = form.formState;
-  useDiscardGuard({ isDirty, isSubmitting: isSubmitting || deletion.isPending });
+    if (!isConfirmed) return;
+    // Clears `isDirty`, so that the discard guard does not ask a second question.
+    schemaForm.form.reset(schemaForm.form.getValues());
+    await onDelete();
+  }
 
   return (
-    <FormProvider {...form}>
-      <Screen
-        title={wish ? 'Edit wish' : 'Add a wish'}
-        actions={wish && <IconButton label="Delete wish" icon={Trash} onPress={deletion.run} />}
-        banner={<ErrorNotice isBanner error={submitError} />}
-        footer={<Button fill label="Save" onPress={submit} />}
-      >
-        <FormTextField name="description" label="Looking for" placeholder="e.g. Gold Sovereigns" autoCorrect={false} />
-        <FieldRow>
-          <FormSelectField fill name="metal" label="Metal" options={METAL_OPTIONS} />
-          <FormSelectField fill name="form" label="Form" options={PRODUCT_FORM_OPTIONS} />
-        </FieldRow>
-        <FormTextField
-          name="maxPrice"
-          label={`Max price (${defaultValues.currency})`}
-          placeholder="Any price"
-          hint="Optional. Compared with a listing's price for the whole lot."
-          inputMode="decimal"
-        />
-        <Notice
-          icon={Bell}
-          message="We tell you when a new listing matches the metal, form, price and all of your words, so a few words work best."
-        />
-      </Screen>
-    </FormProvider>
+    <FormScreen
+      title={wish ? 'Edit wish' : 'Add a wish'}
+      actions={wish && <IconButton label="Delete wish" icon={Trash} onPress={confirmDeletion} />}
+      schemaForm={schemaForm}
+      submitLabel="Save"
+    >
+      <FormTextField name="description" label="Looking for" placeholder="e.g. Gold Sovereigns" autoCorrect={false} />
+      <FieldRow>
+        <FormSelectField fill name="metal" label="Metal" options={METAL_OPTIONS} />
+        <FormSelectField fill name="form" label="Form" options={PRODUCT_FORM_OPTIONS} />
+      </FieldRow>
+      <FormTextField
+        name="maxPrice"
+        label={`Max price (${defaultValues.currency})`}
+        placeholder="Any price"
+        hint="Optional. Compared with a listing's price for the whole lot."
+        inputMode="decimal"
+      />
+      <Notice
+        icon={Bell}
+        message="We tell you when a new listing matches the metal, form, price and all of your words, so a few words work best."
+      />
+    </FormScreen>
   );
 }

@@ -4,17 +4,14 @@ import type { SearchCriteria } from '@fineweight/core/marketplace/searchCriteria
 import type { PagedItems, RemoteData } from '../../../services/backend/remoteData';
 import type { Page } from '../../../services/backend/useFetchedData';
 
-import { useEffect, useState } from 'react';
-
 import { searchListingsContract } from '@fineweight/core/marketplace/contracts';
 import { LISTINGS_PATH } from '@fineweight/core/marketplace/listing';
 import { mapRemoteData } from '../../../services/backend/remoteData';
 import { useCallable } from '../../../services/backend/useCallable';
 import { usePages } from '../../../services/backend/useFetchedData';
+import { useDebouncedValue } from '../../../ui/useDebouncedValue';
 import { useMarketPrices } from '../../markets/marketPrices';
 import { useBlockedUids } from '../../messages/blockedMembers';
-
-const TYPING_DELAY_MS = 300;
 
 /** A search of several words can return an empty page with a cursor. This many requests are made for one page. */
 const MAX_REQUESTS_PER_PAGE = 5;
@@ -22,21 +19,12 @@ const MAX_REQUESTS_PER_PAGE = 5;
 /** Later pages use the first page's rates, so that a change of rates cannot reorder the results. */
 type PageCursor = Pick<SearchRequest, 'cursor' | 'fxRates'>;
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 /** Pages through the active listings that match, without those of blocked users. */
 export function useListingSearch(typedCriteria: SearchCriteria): RemoteData<PagedItems<ListingPreview>> {
   const searchListings = useCallable(searchListingsContract);
   const { fxRates } = useMarketPrices();
   const blockedUids = useBlockedUids();
-  const criteria = { ...typedCriteria, text: useDebouncedText(typedCriteria.text.trim()) };
+  const criteria = { ...typedCriteria, text: useDebouncedValue(typedCriteria.text.trim()) };
 
   async function fetchPage(pageCursor: PageCursor, requestCount = 1): Promise<Page<ListingPreview, PageCursor>> {
     const response = await searchListings({ criteria, ...pageCursor });

@@ -44,7 +44,7 @@ function LoadedListing({ listing }: { listing: Listing }): ReactNode {
       contactActions={<ListingContactActions listing={listing} />}
       onShare={shareListing}
       onReport={() => navigation.navigate('Report', { targetType: 'listing', targetId: id })}
-      onOpenSeller={() => navigation.push('MemberProfile', { uid: sellerId })}
+      onOpenSeller={() => navigation.navigate('MemberProfile', { uid: sellerId })}
     />
   );
 }

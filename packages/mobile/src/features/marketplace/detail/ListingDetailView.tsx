@@ -33,7 +33,7 @@ export interface ListingDetailViewProps extends Omit<SellerSectionProps, 'listed
 }
 
 function renderOwnerFooter({ status, acceptedOfferId }: Listing, actions: OwnerActions): ReactNode {
-  if (status === 'sold' && actions.onRecordSale) {
+  if (actions.onRecordSale) {
     return <Button fill label="Record the sale in your stack" onPress={actions.onRecordSale} />;
   }
   if (status !== 'active') return null;

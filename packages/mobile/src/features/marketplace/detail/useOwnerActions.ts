@@ -8,13 +8,13 @@ import { useAppNavigation } from '../../../ui/navigation';
 import { usePrompts } from '../../../ui/prompts';
 import { showToast } from '../../../ui/toast';
 import { useSession } from '../../auth/session';
-import { useSourceHoldingId } from '../useSourceHoldingId';
+import { useRecordListingSale } from '../useRecordListingSale';
 
 export interface OwnerActions {
   onEdit: () => void;
   onMarkSold: () => Promise<void>;
   onDelete: () => Promise<void>;
-  /** Null unless the listing was made from a holding that still exists. */
+  /** Null unless the listing has a sale to record. */
   onRecordSale: (() => void) | null;
 }
 
@@ -25,16 +25,14 @@ export function useOwnerActions(listing: Listing): OwnerActions | null {
   const markListingSold = useCallable(markListingSoldContract);
   const deleteListing = useCallable(deleteListingContract);
   const refetch = useRefetch();
-  const holdingId = useSourceHoldingId(listing);
-  const { id: listingId, sellerId, quantity, askPrice, currency, acceptedOfferId } = listing;
+  const onRecordSale = useRecordListingSale(listing);
+  const { id: listingId, sellerId, acceptedOfferId } = listing;
   if (useSession().uid !== sellerId) return null;
-
-  const pendingDealWarning = acceptedOfferId ? ' The offer you accepted can then no longer be confirmed.' : '';
 
   async function onMarkSold(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Mark as sold?',
-      message: `It leaves the marketplace, and this can't be undone.${pendingDealWarning}`,
+      message: "It leaves the marketplace, and this can't be undone.",
       confirmLabel: 'Mark sold',
     });
     if (!isConfirmed) return;
@@ -44,6 +42,7 @@ export function useOwnerActions(listing: Listing): OwnerActions | null {
   }
 
   async function onDelete(): Promise<void> {
+    const pendingDealWarning = acceptedOfferId ? ' The offer you accepted can then no longer be confirmed.' : '';
     const isConfirmed = await confirmAction({
       title: 'Delete this listing?',
       message: `Other members can no longer see it. Your conversations about it stay.${pendingDealWarning}`,
@@ -61,8 +60,6 @@ export function useOwnerActions(listing: Listing): OwnerActions | null {
     onEdit: () => navigation.navigate('ListingForm', { listingId }),
     onMarkSold,
     onDelete,
-    onRecordSale: holdingId
-      ? () => navigation.navigate('SaleForm', { holdingId, quantity, proceeds: askPrice ?? undefined, currency })
-      : null,
+    onRecordSale,
   };
 }

@@ -6,7 +6,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { CURRENCIES } from '@fineweight/core/common/currency';
 import { MAX_LISTING_PHOTOS } from '@fineweight/core/marketplace/listing';
 import { createListingFormSchema } from '@fineweight/core/marketplace/listingForm';
 import { Button } from '../../../ui/Button';
@@ -16,7 +15,7 @@ import { useDiscardGuard } from '../../../ui/form/useDiscardGuard';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
 import { ErrorNotice } from '../../../ui/Notice';
-import { toOptions } from '../../../ui/option';
+import { CURRENCY_CODE_OPTIONS, toOptions } from '../../../ui/option';
 import { OfflineBanner } from '../../../ui/RemoteContent';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stack';
@@ -27,7 +26,6 @@ import { MetalContentFields } from '../../portfolio/form/MetalContentFields';
 import { LowPriceWarning, PremiumPreview } from './PremiumPreview';
 
 const TYPE_OPTIONS = toOptions<ListingType>({ sale: 'Sale', trade: 'Trade', both: 'Sale or trade' });
-const CURRENCY_CODE_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 const listingFormSchema = createListingFormSchema(DECIMAL_SEPARATOR);
 

@@ -6,7 +6,10 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import { useState } from 'react';
 
 import { createId } from '@fineweight/core/common/id';
+import { getListingPath } from '@fineweight/core/marketplace/listing';
 import { toListingFormValues } from '@fineweight/core/marketplace/listingForm';
+import { getReadyData } from '../../../services/backend/remoteData';
+import { useFetchedDocument } from '../../../services/backend/useFetchedData';
 import { TextButton } from '../../../ui/Button';
 import { DECIMAL_SEPARATOR } from '../../../ui/formatNumber';
 import { Notice } from '../../../ui/Notice';
@@ -36,6 +39,10 @@ export function NewListingForm({ holdingId, initialFields, onPublish, onPublishe
   const [restoredDraft] = useState(getDraft);
   const [openedDraft, setOpenedDraft] = useState(() => restoredDraft ?? createEmptyDraft());
   const { listingId } = openedDraft;
+  // A draft outlives its publication when the response was lost. Publishing it again edits that listing.
+  const publishedListing = getReadyData(
+    useFetchedDocument(restoredDraft ? getListingPath(restoredDraft.listingId) : null),
+  );
 
   async function startOver(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -59,7 +66,11 @@ export function NewListingForm({ holdingId, initialFields, onPublish, onPublishe
     <Notice
       isBanner
       icon={FileClock}
-      message="Your draft was restored."
+      message={
+        publishedListing
+          ? 'This draft is already published. Start over to list something else.'
+          : 'Your draft was restored.'
+      }
       trailing={<TextButton label="Start over" onPress={startOver} />}
     />
   );

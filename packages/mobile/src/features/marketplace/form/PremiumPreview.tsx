@@ -6,15 +6,15 @@ import type { ReactNode } from 'react';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 
-import { createAskPriceInputSchema } from '@fineweight/core/marketplace/listingForm';
 import { isSuspiciouslyCheap, SUSPICIOUS_DISCOUNT_PERCENT, valueListing } from '@fineweight/core/marketplace/premium';
+import { createPriceInputSchema } from '@fineweight/core/marketplace/priceInput';
 import { DECIMAL_SEPARATOR, formatFineOzt, formatMoney, formatSignedPercent } from '../../../ui/formatNumber';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { useMarketPrices } from '../../markets/marketPrices';
 import { useTypedMetalContent } from '../../portfolio/form/MetalContentFields';
 
-const askPriceInputSchema = createAskPriceInputSchema(DECIMAL_SEPARATOR);
+const askPriceInputSchema = createPriceInputSchema(DECIMAL_SEPARATOR);
 
 /** Values the enclosing form in the listing's currency. Returns null while its metal content is invalid. */
 function useTypedValuation(): (ListingValuation & { currency: Currency }) | null {

@@ -6,7 +6,6 @@ import type { RouteProps } from '../../../ui/navigation';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 
-import { createId } from '@fineweight/core/common/id';
 import { makeOfferContract } from '@fineweight/core/messages/contracts';
 import { canStartOffer } from '@fineweight/core/messages/offer';
 import { useCallable } from '../../../services/backend/useCallable';
@@ -17,6 +16,7 @@ import { Screen } from '../../../ui/Screen';
 import { useRequestPushPermission } from '../../notifications/useRequestPushPermission';
 import { ConversationLoader } from '../ConversationLoader';
 import { useConversationListing } from '../useConversationListing';
+import { useSubmissionId } from '../useSubmissionId';
 import { OfferFormView } from './OfferFormView';
 
 interface LoadedOfferFormProps {
@@ -29,15 +29,15 @@ function LoadedOfferForm({ conversation, counteredOfferId }: LoadedOfferFormProp
   const listing = useConversationListing(conversation);
   const makeOffer = useCallable(makeOfferContract);
   const requestPushPermission = useRequestPushPermission();
-  const [offerId] = useState(createId);
+  const getOfferId = useSubmissionId();
   // Later changes must not replace a form in use. The server refuses an offer that they have overtaken.
   const [openOffer] = useState(() => (canStartOffer(conversation.offer, Date.now()) ? null : conversation.offer));
   const conversationId = conversation.id;
   const showConversation = (): void => navigation.popTo('Conversation', { conversationId });
 
   async function sendOffer(terms: OfferTerms): Promise<void> {
-    await makeOffer({ conversationId, offerId, terms, counteredOfferId });
-    showConversation();
+    await makeOffer({ conversationId, offerId: getOfferId(terms), terms, counteredOfferId });
+    if (navigation.isFocused()) showConversation();
     void requestPushPermission();
   }
 

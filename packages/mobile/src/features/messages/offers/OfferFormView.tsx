@@ -7,9 +7,9 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { valueListing } from '@fineweight/core/marketplace/premium';
+import { createPriceInputSchema } from '@fineweight/core/marketplace/priceInput';
 import { getAllowedOfferTypes } from '@fineweight/core/messages/offer';
 import { createOfferFormSchema } from '@fineweight/core/messages/offerForm';
-import { createPriceInputSchema } from '@fineweight/core/messages/priceInput';
 import { FactStrip } from '../../../ui/Facts';
 import { FormSegmentedField, FormTextField } from '../../../ui/form/FormFields';
 import { FormScreen } from '../../../ui/form/FormScreen';

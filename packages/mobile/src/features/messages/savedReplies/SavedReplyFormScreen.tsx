@@ -21,7 +21,7 @@ export function SavedReplyFormScreen({ route }: RouteProps<'SavedReplyForm'>): R
 
   async function submitReply({ text }: SavedReplyFields): Promise<void> {
     await saveReply({ replyId, text });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const schemaForm = useSchemaForm({

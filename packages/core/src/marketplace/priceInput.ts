@@ -3,9 +3,9 @@ import type { DecimalSeparator } from '../common/decimalInput';
 import { z } from 'zod';
 
 import { createDecimalInputSchema } from '../common/decimalInput';
-import { priceSchema } from '../marketplace/listing';
+import { priceSchema } from './listing';
 
-/** The typed price of an offer or a quote. */
+/** The typed price of a listing, an offer or a quote. */
 export function createPriceInputSchema(separator: DecimalSeparator): z.ZodType<string, string> {
   return z
     .string()
