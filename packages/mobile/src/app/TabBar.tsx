@@ -42,7 +42,14 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
             style={styles.tab}
           >
             <Icon icon={icon} color={color} />
-            <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
               {name}
             </Text>
             {Badge && (
@@ -60,13 +67,6 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
 const styles = StyleSheet.create({
   badge: { left: '54%', position: 'absolute', top: 3 },
   bar: { borderTopWidth: 1, flexDirection: 'row' },
-  tab: {
-    alignItems: 'center',
-    flexGrow: 1,
-    flexBasis: 'auto',
-    gap: 3,
-    justifyContent: 'center',
-    minHeight: 54,
-    minWidth: 52,
-  },
+  label: { letterSpacing: -0.3 },
+  tab: { alignItems: 'center', flex: 1, gap: 3, justifyContent: 'center', minHeight: 54 },
 });

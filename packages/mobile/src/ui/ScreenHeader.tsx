@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(0);
-  // Equal sides center the title.
+  // Equal sides center the title. The left side gives way before the title is cut short.
   const sideStyle = { flexBasis: Math.max(actionsWidth, MIN_TOUCH_SIZE), flexGrow: 1 };
   if (kind === 'tab') {
     return (
@@ -36,7 +36,7 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
   }
   return (
     <Row style={styles.header}>
-      <Row style={sideStyle}>
+      <Row style={[sideStyle, styles.leftSide]}>
         {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />}
         {kind === 'modal' && <IconButton label="Close" icon={X} onPress={() => navigation.goBack()} />}
       </Row>
@@ -62,6 +62,7 @@ export function ScreenHeader({ title, kind = 'pushed', actions }: ScreenHeaderPr
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: SPACING.xs },
+  leftSide: { flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
   tabHeader: { paddingLeft: SPACING.lg },
   tabTitle: { flex: 1 },
   title: { flexShrink: 1 },

@@ -1,8 +1,12 @@
+import type { NavigationAction } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useIsMounted } from './useIsMounted';
 
 export type TabName = 'Dashboard' | 'Markets' | 'Marketplace' | 'Messages' | 'More';
 
@@ -40,6 +44,21 @@ export interface Feature {
 /** For a screen of kind `modal`. It is not a native modal, so sheets and toasts still appear above it. */
 export const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: 200 };
 
+/**
+ * `goBack` and `replace` act on the calling screen, and do nothing once it has closed. By default they act on the
+ * top screen, which can be another one by the time a request completes.
+ */
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
-  return useNavigation() as unknown as NativeStackNavigationProp<RouteParams>;
+  const navigation = useNavigation() as unknown as NativeStackNavigationProp<RouteParams>;
+  const isMounted = useIsMounted();
+  return useMemo(() => {
+    function dispatchFromScreen(action: NavigationAction): void {
+      if (isMounted()) navigation.dispatch(({ key }) => ({ ...action, target: key }));
+    }
+    return {
+      ...navigation,
+      goBack: () => dispatchFromScreen(CommonActions.goBack()),
+      replace: (name: string, params?: object) => dispatchFromScreen(StackActions.replace(name, params)),
+    };
+  }, [isMounted, navigation]);
 }

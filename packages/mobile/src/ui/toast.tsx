@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -79,7 +80,10 @@ const TOAST_CONFIG = { message: (params: ToastConfigParams<ToastOptions>) => <To
 /** Render one at the root and one inside each `Modal`, which covers the root's. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={bottomOffset} />;
 }
 
 const styles = StyleSheet.create({

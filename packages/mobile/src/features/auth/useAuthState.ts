@@ -4,8 +4,8 @@ import type { RemoteData } from '../../services/backend/remoteData';
 import type { StoredAtom } from '../../services/state/storedAtom';
 import type { Session } from './session';
 
-import { onAuthStateChanged } from 'firebase/auth';
-import { useAtom } from 'jotai';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { useAtom, useAtomValue, useStore } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
@@ -50,11 +50,28 @@ function useCachedDocument<Document>(
   return [cachedDocument, remote];
 }
 
+/** Follows Firebase Auth. The first event reports the session that it restored from the keychain. */
+function useSignedInUid(): string | null {
+  const { auth } = useServices().backend;
+  const store = useStore();
+
+  useEffect(() => {
+    let isFirstEvent = true;
+    return onAuthStateChanged(auth, (authUser) => {
+      // The iOS keychain survives an uninstall and the app lock setting does not, so a new install signs in again.
+      const isFromPreviousInstall = isFirstEvent && authUser !== null && store.get(signedInUidAtom) === null;
+      isFirstEvent = false;
+      void (isFromPreviousInstall ? signOut(auth) : store.set(signedInUidAtom, authUser?.uid ?? null));
+    });
+  }, [auth, store]);
+
+  return useAtomValue(signedInUidAtom);
+}
+
 export function useAuthState(): AuthState {
   const { auth } = useServices().backend;
-  const [uid, setUid] = useAtom(signedInUidAtom);
+  const uid = useSignedInUid();
   const endSession = useEndSession();
-  useEffect(() => onAuthStateChanged(auth, (authUser) => void setUid(authUser?.uid ?? null)), [auth, setUid]);
 
   const [user, remoteUser] = useCachedDocument(userAtom, uid ? getUserPath(uid) : null);
   const [profile] = useCachedDocument(profileAtom, uid ? getProfilePath(uid) : null);

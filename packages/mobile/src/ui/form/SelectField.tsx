@@ -36,6 +36,7 @@ export function SelectField<Value extends string>({
             value={value}
             onValueChange={onChange}
             placeholder={{}}
+            fixAndroidTouchableBug
             darkTheme={scheme === 'dark'}
             pickerProps={{ accessibilityLabel: label }}
             touchableWrapperProps={{

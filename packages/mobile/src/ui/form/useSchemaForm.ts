@@ -5,6 +5,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { showErrorToast } from '../toast';
+import { useIsMounted } from '../useIsMounted';
+
 export interface SchemaFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   defaultValues: Values;
@@ -27,12 +30,19 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   const form = useForm({ resolver: zodResolver(schema), defaultValues: defaultValues as DefaultValues<Values> });
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isSubmittingRef = useRef(false);
+  const isMounted = useIsMounted();
+
+  /** The user can leave during a submit, and then has no form to show the error. */
+  function reportError(error: unknown): void {
+    if (isMounted()) setSubmitError(error);
+    else showErrorToast(error);
+  }
 
   async function submit(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setSubmitError(null);
-    await form.handleSubmit(onSubmit)().catch(setSubmitError);
+    await form.handleSubmit(onSubmit)().catch(reportError);
     isSubmittingRef.current = false;
   }
 
