@@ -163,6 +163,16 @@ test('leaving a changed form asks first', async ({ page }) => {
   await expect(getField(page, 'Name')).toHaveValue('Half typed');
 });
 
+test('deleting a holding from its changed form returns to the Dashboard without it', async ({ page }) => {
+  await signInWithHoldings(page, [{ name: 'Unwanted coin' }]);
+  await tapButton(page, /Unwanted coin/);
+  await tapButton(page, 'Edit');
+  await fillFields(page, { Notes: 'Half typed' });
+  await tapButton(page, 'Delete holding');
+  await tapSheetButton(page, 'Delete');
+  await expect(getButton(page, 'Add your first holding')).toBeVisible();
+});
+
 test('hidden balances stay hidden after a restart', async ({ page }) => {
   await signInWithHoldings(page, [{}]);
   await tapButton(page, 'Hide balances');

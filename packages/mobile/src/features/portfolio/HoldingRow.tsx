@@ -2,7 +2,7 @@ import type { LocalHolding } from '@fineweight/core/portfolio/sync/mutationQueue
 import type { ReactNode } from 'react';
 
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { valueHolding } from '@fineweight/core/portfolio/valuation';
 import { formatFineOzt, formatPieces, formatSignedPercent } from '../../ui/formatNumber';
@@ -26,6 +26,9 @@ export interface HoldingRowProps {
 
 export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
   const { colors } = useTheme();
+  // With large text, a figure moves to its own line instead of squeezing out the name.
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const leftTextStyle = hasLargeText ? styles.fullWidthText : styles.leftText;
   const { maskText, formatBalance } = useBalanceFormat();
   const { fineOzt, melt, gainPercent } = valueHolding(holding, useCurrency(), useMarketPrices());
   const { id, name, metal, form, syncState } = holding;
@@ -35,8 +38,8 @@ export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
     <Touchable onPress={() => onPress(id)} style={[styles.row, { borderColor: colors.border }]}>
       <ItemThumbnail url={holding.photoUrls[0]} metal={metal} form={form} />
       <Column fill>
-        <Row gap="sm">
-          <Text variant="bodyMedium" numberOfLines={1} style={styles.leftText}>
+        <Row wrap={hasLargeText} gap={hasLargeText ? undefined : 'sm'}>
+          <Text variant="bodyMedium" numberOfLines={1} style={leftTextStyle}>
             {name}
           </Text>
           {syncState === 'pending' && <Icon icon={CloudUpload} size={14} color="textMuted" />}
@@ -44,8 +47,8 @@ export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
             {formatBalance(melt)}
           </Text>
         </Row>
-        <Row gap="sm">
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.leftText}>
+        <Row wrap={hasLargeText} gap={hasLargeText ? undefined : 'sm'}>
+          <Text variant="secondary" color="textMuted" numberOfLines={1} style={leftTextStyle}>
             {maskText(contentText)}
           </Text>
           {gainPercent && (
@@ -65,6 +68,7 @@ export function HoldingRow({ holding, onPress }: HoldingRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fullWidthText: { width: '100%' },
   leftText: { flex: 1 },
   row: {
     alignItems: 'center',

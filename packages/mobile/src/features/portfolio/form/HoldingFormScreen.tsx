@@ -8,10 +8,12 @@ import { createId } from '@fineweight/core/common/id';
 import { getChangedFields } from '@fineweight/core/portfolio/holdingMutation';
 import { useAppNavigation } from '../../../ui/navigation';
 import { showToast } from '../../../ui/toast';
+import { useStartListing } from '../../marketplace/useStartListing';
 import { usePlanLimits } from '../../membership/usePlan';
 import { useRequirePremium } from '../../membership/useRequirePremium';
 import { useHolding, useHoldingStore } from '../holdingStoreContext';
 import { MissingHoldingView } from '../MissingHoldingView';
+import { useDeleteHolding } from '../useDeleteHolding';
 import { HoldingFormView } from './HoldingFormView';
 
 function NewHoldingForm({ initialFields }: { initialFields: Partial<HoldingFields> }): ReactNode {
@@ -36,6 +38,8 @@ function EditHoldingForm({ holdingId }: { holdingId: string }): ReactNode {
   const navigation = useAppNavigation();
   const store = useHoldingStore();
   const holding = useHolding(holdingId);
+  const startListing = useStartListing();
+  const deleteHolding = useDeleteHolding();
   // Changes are measured from the holding as it was opened, so an edit arriving from another device is kept.
   const [original, setOriginal] = useState<Holding>();
   if (holding && !original) setOriginal(holding);
@@ -51,6 +55,11 @@ function EditHoldingForm({ holdingId }: { holdingId: string }): ReactNode {
     <HoldingFormView
       title="Edit holding"
       initialFields={original}
+      onListForSale={() => startListing(holdingId)}
+      onDelete={async () => {
+        // The holding's detail screen, below this one, closes too.
+        if (await deleteHolding(original)) navigation.pop(2);
+      }}
       onSave={(fields) => saveChanges(getChangedFields(original, fields))}
     />
   );

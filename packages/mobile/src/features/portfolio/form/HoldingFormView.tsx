@@ -2,6 +2,7 @@ import type { HoldingFields } from '@fineweight/core/portfolio/holding';
 import type { CostBasis } from '@fineweight/core/portfolio/holdingForm';
 import type { ReactNode } from 'react';
 
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,13 +34,28 @@ export interface HoldingFormViewProps {
   title: string;
   initialFields: Partial<HoldingFields>;
   onSave: (fields: HoldingFields) => Promise<void>;
+  /** The actions on an existing holding. */
+  onListForSale?: () => unknown;
+  onDelete?: () => Promise<void>;
 }
 
-export function HoldingFormView({ title, initialFields, onSave }: HoldingFormViewProps): ReactNode {
+export function HoldingFormView({
+  title,
+  initialFields,
+  onSave,
+  onListForSale,
+  onDelete,
+}: HoldingFormViewProps): ReactNode {
   const defaultValues = toHoldingFormValues(initialFields, useCurrency(), DECIMAL_SEPARATOR);
   const { form, submit, submitError } = useSchemaForm({ schema: holdingFormSchema, defaultValues, onSubmit: onSave });
   const today = toCalendarDate(useNow());
-  useDiscardGuard(form.formState);
+  const [isDeleting, setIsDeleting] = useState(false);
+  useDiscardGuard({ isDirty: form.formState.isDirty, isSubmitting: form.formState.isSubmitting || isDeleting });
+
+  async function deleteHolding(): Promise<void> {
+    setIsDeleting(true);
+    await onDelete?.().finally(() => setIsDeleting(false));
+  }
 
   const footer = (
     <>
@@ -70,6 +86,8 @@ export function HoldingFormView({ title, initialFields, onSave }: HoldingFormVie
         </FieldRow>
         <FormPhotoField name="photoUrls" label="Photos" maxCount={MAX_HOLDING_PHOTOS} />
         <FormTextField name="notes" label="Notes" placeholder="Only you can see these" multiline />
+        {onListForSale && <Button label="List for sale" variant="secondary" onPress={onListForSale} />}
+        {onDelete && <Button label="Delete holding" variant="destructive" onPress={deleteHolding} />}
       </Screen>
     </FormProvider>
   );

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { filterHoldings, sortHoldings } from '@fineweight/core/portfolio/holdingList';
 import { getMetalTotals } from '@fineweight/core/portfolio/totals';
@@ -23,6 +24,7 @@ import { Screen } from '../../../ui/Screen';
 import { ListSkeleton } from '../../../ui/Skeleton';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme';
 import { useMarketPrices } from '../../markets/marketPrices';
 import { StaleBadge } from '../../markets/StaleBadge';
 import { useBalanceFormat } from '../balances';
@@ -118,8 +120,8 @@ export function HoldingsView({
         value={filter.metal}
         onChange={(metal) => setFilter({ ...filter, metal })}
       />
-      <Row inset gap="md">
-        <Row fill wrap gap="xs">
+      <Row inset wrap style={styles.toolbar}>
+        <Row wrap gap="xs" style={styles.summary}>
           {holdings && (
             <Text variant="secondary" color="textMuted">
               {countText} · {formatBalance(melt)}
@@ -147,3 +149,5 @@ export function HoldingsView({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1 }, toolbar: { columnGap: SPACING.md } });
