@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { createStore, Provider } from 'jotai';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -100,5 +100,7 @@ export async function renderScreen(
       </GestureHandlerRootView>
     </Provider>,
   );
+  // FlashList updates its state one frame after it mounts.
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
   return { store, holdingStore };
 }
