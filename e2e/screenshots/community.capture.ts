@@ -23,6 +23,7 @@ test('the feed and a post', async ({ page }) => {
   await chooseRadio(page, 'Scam or fraud');
   await captureScreen(page, 'admin-report-form');
   await tapButton(page, 'Close');
+  await tapSheetButton(page, 'Discard');
   await tapButton(page, 'Back');
   await tapButton(page, 'New post');
   await fillFields(page, { 'Your post': 'Found this one at the local shop.' });

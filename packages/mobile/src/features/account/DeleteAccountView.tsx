@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { AccountDeletion, SignInMethod } from './useDeleteAccount';
 
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -9,6 +10,7 @@ import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
 import { signInSchema } from '@fineweight/core/auth/credentials';
+import { getErrorCode } from '@fineweight/core/common/appError';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useSchemaForm } from '../../ui/form/useSchemaForm';
@@ -44,6 +46,12 @@ const SIGN_IN_HINTS: Record<SignInMethod, string> = {
   google: "You'll sign in with Google again to confirm it's you.",
 };
 
+const MISMATCH_MESSAGES: Record<SignInMethod, string> = {
+  password: "That isn't your password.",
+  apple: "That isn't the Apple Account you use for Fineweight.",
+  google: "That isn't the Google account you use for Fineweight.",
+};
+
 const passwordSchema = signInSchema.pick({ password: true });
 const unusedPasswordSchema = z.object({ password: z.string() });
 
@@ -63,11 +71,18 @@ export function DeleteAccountView({
     onSubmit: ({ password }) => deleteAccount(password),
   });
 
+  const errorBanner =
+    getErrorCode(submitError) === 'invalidCredentials' ? (
+      <Notice isBanner tone="loss" icon={CircleAlert} message={MISMATCH_MESSAGES[signInMethod]} />
+    ) : (
+      <ErrorNotice isBanner error={submitError} />
+    );
+
   return (
     <FormProvider {...form}>
       <Screen
         title="Delete account"
-        banner={submitError ? <ErrorNotice isBanner error={submitError} /> : <OfflineBanner />}
+        banner={submitError ? errorBanner : <OfflineBanner />}
         footer={
           <Button
             fill

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { reauthenticateWithCredential, signOut } from 'firebase/auth';
 
+import { AppError } from '@fineweight/core/common/appError';
 import { getUserKeyPrefix } from '@fineweight/core/common/keyValueStorage';
 import { createMemoryStorage } from '@fineweight/core/test/memoryStorage';
 import { answerPrompt } from '../../../test/answerPrompt';
@@ -66,8 +67,15 @@ describe('DeleteAccountScreen', () => {
     jest.mocked(reauthenticateWithCredential).mockRejectedValue({ code: 'auth/invalid-credential' });
     await renderDeleteAccount('password');
     await submitDeletion();
-    expect(screen.getByText("That email and password don't match.")).toBeOnTheScreen();
+    expect(screen.getByText("That isn't your password.")).toBeOnTheScreen();
     expect(mockDeleteAccount).not.toHaveBeenCalled();
+  });
+
+  it("says when the provider's account is another one", async () => {
+    jest.mocked(reauthenticateWithCredential).mockRejectedValue({ code: 'auth/user-mismatch' });
+    await renderDeleteAccount('google.com', { credential: {} });
+    await submitDeletion();
+    expect(screen.getByText(/isn't the Google account/)).toBeOnTheScreen();
   });
 
   it("deletes nothing when the provider's prompt is cancelled", async () => {
@@ -81,6 +89,23 @@ describe('DeleteAccountScreen', () => {
     await renderDeleteAccount('password');
     await submitDeletion();
     expect(signOut).not.toHaveBeenCalled();
+  });
+
+  it('keeps the password when the connection is lost', async () => {
+    mockDeleteAccount.mockRejectedValueOnce(new AppError('offline', 'No connection.'));
+    await renderDeleteAccount('password');
+    await submitDeletion();
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('secret');
+  });
+
+  it('ignores a tap while the deletion is pending', async () => {
+    mockDeleteAccount.mockReturnValueOnce(new Promise(() => undefined));
+    await renderDeleteAccount('apple.com', APPLE_AUTHORIZATION);
+    await userEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await answerPrompt('Delete for good');
+    await userEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+    expect(screen.queryByText('Delete your account?')).toBeNull();
   });
 
   it("signs out and clears the user's data from the device", async () => {

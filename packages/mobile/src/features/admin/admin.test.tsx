@@ -1,14 +1,18 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { useQuery } from '@tanstack/react-query';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { REPORT_CASES_PATH } from '@fineweight/core/admin/report';
 import { AppError } from '@fineweight/core/common/appError';
 import { renderScreen } from '../../../test/renderScreen';
 import { AdminListView } from './AdminListView';
 import { AdminView } from './AdminView';
+import { AdminReportCaseScreen } from './queue/AdminReportCaseScreen';
 import { ReportCaseRow } from './queue/ReportCaseRow';
 import { ReportCaseView } from './queue/ReportCaseView';
 import { ReportView } from './report/ReportView';
 import { SuspensionSheet } from './SuspensionSheet';
 
+jest.mock('../../services/backend/useLiveData', () => ({ useLiveDocument: () => ({ status: 'ready', data: null }) }));
 jest.mock('../auth/useMember', () => ({
   ...jest.requireActual('../auth/useMember'),
   useMember: (uid) => ({ status: 'ready', data: { uid, displayName: uid } }),
@@ -53,6 +57,15 @@ describe('ReportView', () => {
     await pressButton('Send report');
     await screen.findByText(/You're offline/);
     expect(screen.getByLabelText('Details')).toHaveDisplayValue('Posted ten times');
+  });
+
+  it('submits once for a double tap', async () => {
+    const onSubmit = jest.fn(() => new Promise(() => undefined));
+    await renderScreen(<ReportView targetType="post" onSubmit={onSubmit} />);
+    await userEvent.press(screen.getByRole('radio', { name: 'Spam' }));
+    await pressButton('Send report');
+    await pressButton('Send report');
+    expect(onSubmit).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -102,6 +115,18 @@ describe('ReportCaseView', () => {
   it('offers no removal for a user', async () => {
     await renderScreen(<ReportCaseView reportCase={USER_CASE} reports={reports} />);
     expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
+  });
+});
+
+describe('AdminReportCaseScreen', () => {
+  it('reloads the queue when the case turns out to be resolved', async () => {
+    const fetchQueue = jest.fn().mockResolvedValue([]);
+    function QueueAndCase() {
+      useQuery({ queryKey: [REPORT_CASES_PATH], queryFn: fetchQueue, initialData: [POST_CASE], staleTime: Infinity });
+      return <AdminReportCaseScreen route={{ params: { caseId: POST_CASE.id } }} />;
+    }
+    await renderScreen(<QueueAndCase />);
+    await waitFor(() => expect(fetchQueue).toHaveBeenCalledTimes(1));
   });
 });
 

@@ -2,12 +2,14 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { AppError } from '@fineweight/core/common/appError';
+import { createFakePush } from '../../../dev/standIns/fakePush';
 import { answerPrompt } from '../../../test/answerPrompt';
 import { renderScreen, TEST_UID } from '../../../test/renderScreen';
 import { blockedUidsAtom } from '../messages/blockedMembers';
 import { PostDetailScreen } from './detail/PostDetailScreen';
 import { CommunityScreen } from './feed/CommunityScreen';
 import { CommunityView } from './feed/CommunityView';
+import { CommentFormScreen } from './form/CommentFormScreen';
 import { PostFormScreen } from './form/PostFormScreen';
 
 const mockCallable = jest.fn();
@@ -197,6 +199,43 @@ describe('the post screen', () => {
     const [firstCall] = mockCallable.mock.calls;
     expect(mockCallable.mock.calls).toEqual([firstCall, firstCall]);
   });
+
+  it('sends one comment for a double tap', async () => {
+    holdNextCall();
+    await renderScreen(postScreen, PREMIUM);
+    await userEvent.paste(await screen.findByLabelText('Add a comment'), 'Nice');
+    await pressButton('Send comment');
+    await pressButton('Send comment');
+    expect(mockCallable).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the comment form', () => {
+  async function submitEdit() {
+    const params = { postId: 'post', commentId: 'comment', initialBody: 'Agreed' };
+    await renderScreen(<CommentFormScreen route={{ params }} />, PREMIUM);
+    await userEvent.paste(screen.getByLabelText('Your comment'), 'Not sure');
+    await pressButton('Save');
+  }
+
+  it('confirms an edit as saved', async () => {
+    await submitEdit();
+    expect(await screen.findByText('Comment saved')).toBeOnTheScreen();
+  });
+
+  it('keeps the input after a failed save', async () => {
+    mockCallable.mockRejectedValueOnce(OFFLINE_ERROR);
+    await submitEdit();
+    await screen.findByText(/You're offline/);
+    expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Not sure');
+  });
+
+  it('sends one request for a double tap', async () => {
+    holdNextCall();
+    await submitEdit();
+    await pressButton('Save');
+    expect(mockCallable).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('the post form', () => {
@@ -206,6 +245,14 @@ describe('the post form', () => {
     await renderScreen(formScreen, PREMIUM);
     await pressButton('Post');
     expect(await screen.findByText('Write something first.')).toBeOnTheScreen();
+  });
+
+  it('asks for notification permission after a post, whose comments notify the author', async () => {
+    const push = createFakePush({ isPermitted: false });
+    await renderScreen(formScreen, { ...PREMIUM, services: { push } });
+    await userEvent.paste(screen.getByLabelText('Your post'), 'First kilo');
+    await pressButton('Post');
+    expect(push.permissionRequestCount).toBe(1);
   });
 
   it('retries a failed post with the same id and text', async () => {

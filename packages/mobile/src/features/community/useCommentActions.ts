@@ -23,7 +23,6 @@ export function useCommentActions(postId: string): CommentActions {
     async saveComment(commentId, body) {
       await callSaveComment({ postId, commentId, body });
       refetchPost();
-      showToast('Comment posted');
     },
     async deleteComment(commentId) {
       await callDeleteComment({ postId, commentId });

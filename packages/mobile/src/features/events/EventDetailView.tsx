@@ -11,7 +11,6 @@ import { Linking, Platform } from 'react-native';
 
 import { toCalendarDate } from '@fineweight/core/common/calendarDate';
 import { getDayCount, getReminderTime } from '@fineweight/core/events/event';
-import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { getReadyData } from '../../services/backend/remoteData';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -27,6 +26,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { useNow } from '../../ui/useNow';
 import { useSession } from '../auth/session';
+import { usePlanLimits } from '../membership/usePlan';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { DateTile } from './DateTile';
 import { formatCountdown, formatDateRange, formatDay } from './eventDates';
@@ -60,13 +60,14 @@ function EventDetails({
   onReminderChange,
   onOpenNotificationSettings,
 }: Omit<EventDetailViewProps, 'event'> & { event: EventRecord }): ReactNode {
-  const { user, preferences } = useSession();
+  const { preferences } = useSession();
+  const planLimits = usePlanLimits();
   const now = useNow();
   const today = toCalendarDate(now);
   const reminderTime = getReminderTime(event);
   const canRemind = reminderTime > now;
   const reminderText =
-    hasReminder || getPlanLimits(user, now).eventReminders
+    hasReminder || planLimits.eventReminders
       ? `${formatDate(reminderTime)} at ${formatTime(reminderTime)}`
       : 'Part of Premium';
   const upcomingTone = event.startDate <= today ? 'gain' : 'accent';

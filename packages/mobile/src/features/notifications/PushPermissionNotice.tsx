@@ -20,11 +20,8 @@ export function PushPermissionNotice(): ReactNode {
       <TextButton label="Turn on" onPress={requestPermission} />
     );
   return (
-    <Notice
-      isBanner
-      icon={BellOff}
-      message="Notifications are off on this phone, so you only see badges in the app."
-      trailing={button}
-    />
+    <Notice isBanner icon={BellOff} message="Notifications are off on this phone, so you only see badges in the app.">
+      {button}
+    </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestNotification } from '@fineweight/core/test/notificationFixtures';
@@ -64,6 +65,17 @@ describe('NotificationSync', () => {
   it('marks a notification for the focused screen as read', async () => {
     const { markRead } = await renderWithSync(<MutingScreen />);
     expect(markRead).toHaveBeenCalledWith({ notificationIds: [NOTIFICATION.id] });
+  });
+
+  it('reloads the open screen when a pressed notification links to it', async () => {
+    const fetchPost = jest.fn().mockResolvedValue(null);
+    function FetchingScreen() {
+      useQuery({ queryKey: ['posts/post'], queryFn: fetchPost });
+      return null;
+    }
+    const { push } = await renderWithSync(<FetchingScreen />);
+    await act(async () => push.pressNotification({ id: NOTIFICATION.id, link: { route: 'Test' } }));
+    expect(fetchPost).toHaveBeenCalledTimes(2);
   });
 
   it('keeps scheduled reminders when the app unmounts while signed in', async () => {

@@ -2,6 +2,7 @@ import type { NotificationLink } from '@fineweight/core/notifications/notificati
 import type { PressedNotification } from '../../services/push/push';
 
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { use, useCallback } from 'react';
 
 import { markNotificationsReadContract } from '@fineweight/core/notifications/contracts';
@@ -22,6 +23,7 @@ export function useMarkAsRead(): (notificationIds: string[]) => void {
 /** Returns a stable function that marks a notification as read and opens its screen. */
 export function useOpenNotification(): (notification: PressedNotification) => void {
   const navigation = use(NavigationContainerRefContext);
+  const queryClient = useQueryClient();
   const markAsRead = useMarkAsRead();
 
   return useCallback(
@@ -31,15 +33,17 @@ export function useOpenNotification(): (notification: PressedNotification) => vo
       // A newer server can link to a route that this version of the app lacks.
       const { route, params = {} } = link && state?.routeNames.includes(link.route) ? link : LIST_LINK;
       const topRoute = state?.routes.at(-1);
+      const isOpen =
+        topRoute && getLinkKey({ route: topRoute.name, params: topRoute.params }) === getLinkKey({ route, params });
       if (route === 'Tabs') {
         navigation?.dispatch(StackActions.popTo(route, params));
-      } else if (
-        topRoute &&
-        getLinkKey({ route: topRoute.name, params: topRoute.params }) !== getLinkKey({ route, params })
-      ) {
+      } else if (isOpen) {
+        // The screen loaded its data before the change that the notification announces.
+        void queryClient.invalidateQueries();
+      } else {
         navigation?.dispatch(StackActions.push(route, params));
       }
     },
-    [markAsRead, navigation],
+    [markAsRead, navigation, queryClient],
   );
 }

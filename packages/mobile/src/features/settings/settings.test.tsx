@@ -58,6 +58,13 @@ describe('DisplayNameView', () => {
     expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('New name');
   });
+
+  it('saves once for a double tap', async () => {
+    const onSave = jest.fn(() => new Promise(() => undefined));
+    await submitName('New name', onSave);
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    expect(onSave).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('useAppLockSetting', () => {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { RouteProps } from '../../../ui/navigation';
 
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { resolveReportCaseContract } from '@fineweight/core/admin/contracts';
 import { createOpenReportsQuery } from '@fineweight/core/admin/queries';
@@ -24,7 +24,13 @@ import { useRefetchTarget } from '../useRefetchTarget';
 import { describeResolution } from './describeResolution';
 import { ReportCaseView } from './ReportCaseView';
 
-function OpenReportCase({ reportCase }: { reportCase: ReportCase }): ReactNode {
+interface OpenReportCaseProps {
+  reportCase: ReportCase;
+  /** The case can disappear before the response arrives, so this can run after the component has unmounted. */
+  onResolved: () => void;
+}
+
+function OpenReportCase({ reportCase, onResolved }: OpenReportCaseProps): ReactNode {
   const { id: caseId, target, ownerId } = reportCase;
   const navigation = useAppNavigation();
   const { confirmAction } = usePrompts();
@@ -41,7 +47,7 @@ function OpenReportCase({ reportCase }: { reportCase: ReportCase }): ReactNode {
     refetch(REPORT_CASES_PATH);
     refetchTarget(target);
     showToast(successMessage);
-    if (navigation.isFocused()) navigation.goBack();
+    onResolved();
   }
 
   function openContent(): void {
@@ -62,9 +68,18 @@ function OpenReportCase({ reportCase }: { reportCase: ReportCase }): ReactNode {
 }
 
 export function AdminReportCaseScreen({ route }: RouteProps<'AdminReportCase'>): ReactNode {
+  const navigation = useAppNavigation();
   const remoteCase = useLiveDocument(getReportCasePath(route.params.caseId));
   const reportCase = getReadyData(remoteCase);
-  if (reportCase) return <OpenReportCase reportCase={reportCase} />;
+  const refetch = useRefetch();
+  const isResolved = reportCase === null;
+
+  // The queue must also drop a case that another admin resolved, or whose resolution lost its response.
+  useEffect(() => {
+    if (isResolved) refetch(REPORT_CASES_PATH);
+  }, [isResolved, refetch]);
+
+  if (reportCase) return <OpenReportCase reportCase={reportCase} onResolved={navigation.goBack} />;
   return (
     <Screen title="Reports" layout="flush">
       <RemoteContent remote={remoteCase}>

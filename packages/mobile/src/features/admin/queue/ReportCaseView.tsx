@@ -5,6 +5,7 @@ import type { RemoteData } from '../../../services/backend/remoteData';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import { StyleSheet, View } from 'react-native';
 
 import { REPORT_TARGET_NOUNS } from '@fineweight/core/admin/report';
 import { getReadyData } from '../../../services/backend/remoteData';
@@ -38,6 +39,15 @@ export function ReportCaseView({
   onOpenContent,
   onResolve,
 }: ReportCaseViewProps): ReactNode {
+  function renderAction(resolution: Resolution, label: string): ReactNode {
+    const variant = resolution === 'dismiss' ? 'secondary' : 'destructive';
+    return (
+      <View style={styles.action}>
+        <Button variant={variant} label={label} onPress={() => onResolve(resolution)} />
+      </View>
+    );
+  }
+
   const header = (
     <>
       <MemberRow uid={ownerId} subtitle="View profile" hasDivider={false} onPress={onOpenOwner} />
@@ -66,11 +76,11 @@ export function ReportCaseView({
     </>
   );
   const footer = (
-    <>
-      <Button fill variant="secondary" label="Dismiss" onPress={() => onResolve('dismiss')} />
-      {content && <Button fill variant="destructive" label="Remove" onPress={() => onResolve('remove')} />}
-      <Button fill variant="destructive" label="Suspend" onPress={() => onResolve('suspend')} />
-    </>
+    <Row fill wrap gap="sm">
+      {renderAction('dismiss', 'Dismiss')}
+      {content && renderAction('remove', 'Remove')}
+      {renderAction('suspend', 'Suspend')}
+    </Row>
   );
 
   return (
@@ -88,3 +98,6 @@ export function ReportCaseView({
     </Screen>
   );
 }
+
+// Each button keeps the width of its label, so with large text the row wraps.
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

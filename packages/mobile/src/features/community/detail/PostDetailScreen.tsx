@@ -7,6 +7,7 @@ import { createCommentsQuery } from '@fineweight/core/community/queries';
 import { getReadyData, mapRemoteData } from '../../../services/backend/remoteData';
 import { useRefetch } from '../../../services/backend/useFetchedData';
 import { useAppNavigation } from '../../../ui/navigation';
+import { showToast } from '../../../ui/toast';
 import { useBlockedUids } from '../../messages/blockedMembers';
 import { UnavailablePostView } from '../UnavailablePostView';
 import { useCommentActions } from '../useCommentActions';
@@ -29,6 +30,11 @@ function PostDetail({ post }: { post: Post }): ReactNode {
     },
   }));
 
+  async function addComment(commentId: string, body: string): Promise<void> {
+    await saveComment(commentId, body);
+    showToast('Comment posted');
+  }
+
   async function editComment({ id, body }: PostComment): Promise<void> {
     if (!(await requirePosting())) return;
     navigation.navigate('CommentForm', { postId, commentId: id, initialBody: body });
@@ -40,7 +46,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
       comments={comments}
       onUpgrade={requirePosting}
       onPostDeleted={navigation.goBack}
-      onSaveComment={saveComment}
+      onSaveComment={addComment}
       onEditComment={editComment}
       onDeleteComment={deleteComment}
     />

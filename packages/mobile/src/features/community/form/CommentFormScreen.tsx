@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { RouteProps } from '../../../ui/navigation';
 
 import { useAppNavigation } from '../../../ui/navigation';
+import { showToast } from '../../../ui/toast';
 import { useCommentActions } from '../useCommentActions';
 import { CommentFormView } from './CommentFormView';
 
@@ -12,6 +13,7 @@ export function CommentFormScreen({ route }: RouteProps<'CommentForm'>): ReactNo
 
   async function saveChanges(body: string): Promise<void> {
     await saveComment(commentId, body);
+    showToast('Comment saved');
     navigation.goBack();
   }
 

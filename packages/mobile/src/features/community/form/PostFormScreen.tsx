@@ -13,6 +13,7 @@ import { getReadyData } from '../../../services/backend/remoteData';
 import { useCallable } from '../../../services/backend/useCallable';
 import { useRefetch } from '../../../services/backend/useFetchedData';
 import { useAppNavigation } from '../../../ui/navigation';
+import { useRequestPushPermission } from '../../notifications/useRequestPushPermission';
 import { useUploadPhotos } from '../../photos/useUploadPhotos';
 import { useHolding } from '../../portfolio/holdingStoreContext';
 import { UnavailablePostView } from '../UnavailablePostView';
@@ -25,6 +26,7 @@ function useSavePost(postId: string, onSaved: () => void): (fields: PostFields) 
   const refetch = useRefetch();
   const requirePosting = useRequirePosting();
   const uploadPhotos = useUploadPhotos();
+  const requestPushPermission = useRequestPushPermission();
   const savePost = useCallable(savePostContract);
 
   return async (fields) => {
@@ -33,6 +35,7 @@ function useSavePost(postId: string, onSaved: () => void): (fields: PostFields) 
     queryClient.setQueryData([getPostPath(postId)], post);
     refetch(POSTS_PATH);
     onSaved();
+    void requestPushPermission();
   };
 }
 

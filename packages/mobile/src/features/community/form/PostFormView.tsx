@@ -2,7 +2,7 @@ import type { PostFields } from '@fineweight/core/community/post';
 import type { ReactNode } from 'react';
 
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -11,15 +11,12 @@ import {
   POST_CATEGORY_LABELS,
   postFieldsSchema,
 } from '@fineweight/core/community/post';
-import { Button } from '../../../ui/Button';
 import { FormSegmentedField, FormTextField } from '../../../ui/form/FormFields';
-import { useDiscardGuard } from '../../../ui/form/useDiscardGuard';
+import { FormScreen } from '../../../ui/form/FormScreen';
 import { useSchemaForm } from '../../../ui/form/useSchemaForm';
 import { formatNumber } from '../../../ui/formatNumber';
-import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/Notice';
 import { toOptions } from '../../../ui/option';
-import { OfflineBanner } from '../../../ui/RemoteContent';
-import { Screen } from '../../../ui/Screen';
 import { FormPhotoField } from '../../photos/FormPhotoField';
 
 const CATEGORY_OPTIONS = toOptions(POST_CATEGORY_LABELS);
@@ -37,38 +34,35 @@ export interface PostFormViewProps {
 }
 
 export function PostFormView({ isEditing, initialFields, onSave }: PostFormViewProps): ReactNode {
-  const { form, submit, submitError } = useSchemaForm({
+  const schemaForm = useSchemaForm({
     schema: postFieldsSchema,
     defaultValues: initialFields,
     onSubmit: onSave,
   });
-  const [category, body] = useWatch({ control: form.control, name: ['category', 'body'] });
-  useDiscardGuard(form.formState);
+  const [category, body] = useWatch({ control: schemaForm.form.control, name: ['category', 'body'] });
 
   return (
-    <FormProvider {...form}>
-      <Screen
-        kind="modal"
-        title={isEditing ? 'Edit post' : 'New post'}
-        banner={submitError ? <ErrorNotice isBanner error={submitError} /> : <OfflineBanner />}
-        footer={<Button fill label={isEditing ? 'Save' : 'Post'} onPress={submit} />}
-      >
-        <FormSegmentedField name="category" label="Topic" options={CATEGORY_OPTIONS} />
-        <FormTextField
-          multiline
-          name="body"
-          label="Your post"
-          placeholder={PLACEHOLDERS[category]}
-          hint={`${formatNumber(body.length)} of ${formatNumber(MAX_POST_LENGTH)}`}
-          style={styles.body}
-        />
-        <FormPhotoField name="photoUrls" label="Photos" maxCount={MAX_POST_PHOTOS} />
-        <Notice
-          icon={ShieldCheck}
-          message="Every member can read this. Keep where you live, where you store your stack and how much you hold to yourself."
-        />
-      </Screen>
-    </FormProvider>
+    <FormScreen
+      schemaForm={schemaForm}
+      kind="modal"
+      title={isEditing ? 'Edit post' : 'New post'}
+      submitLabel={isEditing ? 'Save' : 'Post'}
+    >
+      <FormSegmentedField name="category" label="Topic" options={CATEGORY_OPTIONS} />
+      <FormTextField
+        multiline
+        name="body"
+        label="Your post"
+        placeholder={PLACEHOLDERS[category]}
+        hint={`${formatNumber(body.length)} of ${formatNumber(MAX_POST_LENGTH)}`}
+        style={styles.body}
+      />
+      <FormPhotoField name="photoUrls" label="Photos" maxCount={MAX_POST_PHOTOS} />
+      <Notice
+        icon={ShieldCheck}
+        message="Every member can read this. Keep where you live, where you store your stack and how much you hold to yourself."
+      />
+    </FormScreen>
   );
 }
 

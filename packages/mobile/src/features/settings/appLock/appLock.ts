@@ -28,7 +28,7 @@ export function isLockDue(backgroundedAt: EpochMs, now: EpochMs): boolean {
 
 const FAILURE_MESSAGES: Partial<Record<AuthenticationResult, string>> = {
   failed: AUTHENTICATION_FAILED_MESSAGE,
-  unavailable: "App lock isn't available. Check that this phone has a passcode.",
+  unavailable: 'App lock needs a phone passcode and, on Android, version 11 or later.',
 };
 
 /** Both turning the lock on and turning it off ask for the device's owner. */
