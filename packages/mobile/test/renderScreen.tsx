@@ -26,6 +26,9 @@ export const TEST_UID = 'test-uid';
 
 const Stack = createNativeStackNavigator();
 
+// Captured at import, because a test can install fake timers.
+const setRealTimeout = setTimeout;
+
 function createTestSession(userFields, currency) {
   const user = {
     id: TEST_UID,
@@ -100,7 +103,7 @@ export async function renderScreen(
       </GestureHandlerRootView>
     </Provider>,
   );
-  // FlashList updates its state one frame after it mounts.
-  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  // FlashList updates its state in a timer after it mounts.
+  await act(() => new Promise((resolve) => setRealTimeout(resolve)));
   return { store, holdingStore };
 }

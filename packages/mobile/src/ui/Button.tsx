@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  fill: { flex: 1 },
+  fill: { alignSelf: 'stretch', flex: 1 },
   iconButton: { alignItems: 'center', height: MIN_TOUCH_SIZE, justifyContent: 'center', width: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
   textButton: {

@@ -22,7 +22,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             style={styles.touchArea}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised }]}>
-              <Text variant="secondaryMedium" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <Text
+                variant="secondaryMedium"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,10 +3,8 @@ import type { NativeStackNavigationOptions, NativeStackNavigationProp } from '@r
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-
-import { useIsMounted } from './useIsMounted';
+import { CommonActions, NavigationRouteContext, StackActions, useNavigation } from '@react-navigation/native';
+import { use, useMemo } from 'react';
 
 export type TabName = 'Dashboard' | 'Markets' | 'Marketplace' | 'Messages' | 'More';
 
@@ -50,15 +48,17 @@ export const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_f
  */
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   const navigation = useNavigation() as unknown as NativeStackNavigationProp<RouteParams>;
-  const isMounted = useIsMounted();
+  const routeKey = use(NavigationRouteContext)?.key;
+
   return useMemo(() => {
-    function dispatchFromScreen(action: NavigationAction): void {
-      if (isMounted()) navigation.dispatch(({ key }) => ({ ...action, target: key }));
+    function dispatchIfOpen(action: NavigationAction): void {
+      const { key, routes } = navigation.getState();
+      if (routes.some((route) => route.key === routeKey)) navigation.dispatch({ ...action, target: key });
     }
     return {
       ...navigation,
-      goBack: () => dispatchFromScreen(CommonActions.goBack()),
-      replace: (name: string, params?: object) => dispatchFromScreen(StackActions.replace(name, params)),
+      goBack: () => dispatchIfOpen(CommonActions.goBack()),
+      replace: (name: string, params?: object) => dispatchIfOpen(StackActions.replace(name, params)),
     };
-  }, [isMounted, navigation]);
+  }, [navigation, routeKey]);
 }

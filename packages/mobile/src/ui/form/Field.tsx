@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import type { StackProps } from '../Stack';
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../theme';
+
+/** Points at the default text size. Three fields fit a row at 390 points, and fewer with large text. */
+const MIN_FILL_WIDTH = 104;
 
 export interface FieldProps {
   label: string;
@@ -17,8 +20,9 @@ export interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, error, hint, fill, children }: FieldProps & { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column style={[styles.field, fill && styles.fill]}>
+    <Column style={[styles.field, fill && { flexBasis: MIN_FILL_WIDTH * fontScale, flexGrow: 1 }]}>
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
@@ -66,5 +70,4 @@ export function InputBox({ isFocused, hasError, style, ...props }: InputBoxProps
 const styles = StyleSheet.create({
   box: { borderRadius: RADIUS.input, borderWidth: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
   field: { gap: 6 },
-  fill: { flexBasis: 104, flexGrow: 1 },
 });
