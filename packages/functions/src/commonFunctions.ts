@@ -1,4 +1,7 @@
 // The functions that use no outside service. The release entry and the dev entry both export them.
+// The options apply only to functions that are defined after them, so their import comes first.
+import './globalOptions';
+
 export * from './auth';
 export * from './portfolio';
 export * from './photos';

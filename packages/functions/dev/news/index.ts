@@ -1,10 +1,10 @@
 import { onRequest } from 'firebase-functions/https';
 
-import { defineRefreshNewsJob } from '../../src/news/refreshNews';
+import { createRefreshNewsJob } from '../../src/news/refreshNews';
 import { getSampleFeeds } from './sampleFeeds';
 import { SAMPLE_STORIES } from './sampleStories';
 
-export const refreshNewsJob = defineRefreshNewsJob(getSampleFeeds);
+export const refreshNewsJob = createRefreshNewsJob(getSampleFeeds);
 
 /** The page that a sample story links to. */
 export const getSampleArticle = onRequest({ cors: true }, (request, response) => {

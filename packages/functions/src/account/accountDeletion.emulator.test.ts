@@ -162,6 +162,11 @@ describe('deleteAccount', () => {
     await expect(request).rejects.toMatchObject({ code: 'recentSignInRequired' });
   });
 
+  it('fails when the sign-in cannot be deleted', async () => {
+    vi.spyOn(auth, 'deleteUser').mockRejectedValue(new Error('Simulated outage.'));
+    await expect(invokeAs(await createTestUser(), deleteAccount, {})).rejects.toThrow('Simulated outage.');
+  });
+
   it('treats a retry as a success', async () => {
     const uid = await createTestUser();
     await invokeAs(uid, deleteAccount, {});

@@ -12,23 +12,19 @@ import { getDealerPath } from '@fineweight/core/dealers/dealer';
 import { getDealerApplicationPath } from '@fineweight/core/dealers/dealerApplication';
 import { getQuoteRequestPath } from '@fineweight/core/dealers/quote';
 import { getConversationPath, getCounterpartId } from '@fineweight/core/messages/conversation';
-import { buildQuery, runQuery } from '../common/buildQuery';
+import { drainQuery, runQuery } from '../common/buildQuery';
 import { deleteDocumentTree } from '../common/deleteDocumentTree';
 import { auth, firestore, readDocument } from '../common/firebase';
 import { deletePostTree } from '../community/posts';
 import { deleteSellerListings } from '../marketplace/listingStatus';
 import { deleteUserPhotos } from '../photos/deletePhotos';
 
-/** Calls `deleteDocument` for each document whose field holds `uid`. It must delete that document. */
-async function deleteByUidField(
-  uidFieldName: UidFieldName,
-  uid: string,
-  deleteDocument: (reference: DocumentReference<unknown>) => Promise<unknown>,
-): Promise<void> {
-  for (;;) {
-    const { docs } = await buildQuery(createUidFieldQuery(uidFieldName, uid)).get();
-    if (docs.length === 0) return;
-    await Promise.all(docs.map(({ ref }) => deleteDocument(ref)));
+/** `auth.deleteUsers` would tolerate a missing user, but it is limited to one request a second and does not throw. */
+async function deleteAuthUser(uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
   }
 }
 
@@ -64,15 +60,14 @@ async function deleteAbandonedConversations(uid: string): Promise<void> {
 /** Deletes the sign-in and everything that other users can browse. */
 export async function purgePublicData(uid: string): Promise<void> {
   await Promise.all([
-    // Unlike `deleteUser`, this succeeds when the user is already deleted.
-    auth.deleteUsers([uid]),
+    deleteAuthUser(uid),
     deleteDocumentTree(getProfilePath(uid)),
     firestore.doc(getReputationPath(uid)).delete(),
     firestore.doc(getDealerPath(uid)).delete(),
     deleteSellerListings(uid),
-    deleteByUidField('postAuthor', uid, ({ id }) => deletePostTree(id)),
+    drainQuery(createUidFieldQuery('postAuthor', uid), ({ id }) => deletePostTree(id)),
   ]);
-  await deleteByUidField('commentAuthor', uid, (reference) => deleteCountedDocument(reference, 'commentCount'));
+  await drainQuery(createUidFieldQuery('commentAuthor', uid), ({ ref }) => deleteCountedDocument(ref, 'commentCount'));
 }
 
 const DELETED_BY_UID_FIELD: UidFieldName[] = [
@@ -88,9 +83,9 @@ const DELETED_BY_UID_FIELD: UidFieldName[] = [
 export async function purgeAccount(uid: string): Promise<void> {
   await purgePublicData(uid);
   await deleteUserPhotos(uid);
-  await deleteByUidField('likeUser', uid, (reference) => deleteCountedDocument(reference, 'likeCount'));
+  await drainQuery(createUidFieldQuery('likeUser', uid), ({ ref }) => deleteCountedDocument(ref, 'likeCount'));
   for (const uidFieldName of DELETED_BY_UID_FIELD) {
-    await deleteByUidField(uidFieldName, uid, (reference) => reference.delete());
+    await drainQuery(createUidFieldQuery(uidFieldName, uid), ({ ref }) => ref.delete());
   }
   await firestore.doc(getDealerApplicationPath(uid)).delete();
   await firestore.doc(getSuspensionPath(uid)).delete();

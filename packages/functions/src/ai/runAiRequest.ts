@@ -22,7 +22,7 @@ export const FUNCTION_TIMEOUT_SECONDS = 60;
 export const RESERVATION_MS = (FUNCTION_TIMEOUT_SECONDS + 15) * SECOND_MS;
 
 /** A failed request is free for the user but not for the operator. */
-const ATTEMPT_LIMIT: RateLimit = { name: 'aiAttempts', maxCount: 40, windowMs: HOUR_MS };
+const ATTEMPT_RATE_LIMIT: RateLimit = { name: 'aiAttempts', maxCount: 40, windowMs: HOUR_MS };
 
 export interface AiRequestInput {
   uid: string;
@@ -103,7 +103,7 @@ export async function runAiRequest(
   if (request.status === 'done') return request;
 
   try {
-    await consumeRateLimit(uid, ATTEMPT_LIMIT);
+    await consumeRateLimit(uid, ATTEMPT_RATE_LIMIT);
     const outcome = await getOutcome(await readOwnJpegs(uid, getAiRequestPath(uid, requestId), photoUrls));
     return await completeRequest({ ...request, ...outcome, inputPhotoUrls: [...new Set(photoUrls)], status: 'done' });
   } catch (error) {

@@ -11,9 +11,10 @@ import { getCommentPath, getPostPath } from '@fineweight/core/community/post';
 import { readActiveUser } from '../common/activeUser';
 import { defineCallable } from '../common/callable';
 import { firestore, getReference, readDocument } from '../common/firebase';
+import { assertPlanFeature } from '../common/planFeature';
 import { consumeRateLimit } from '../common/rateLimit';
 import { sendNotification } from '../notifications/sendNotification';
-import { assertAuthor, assertCanPost, readOpenPost } from './postAccess';
+import { assertAuthor, readOpenPost } from './postAccess';
 
 export const COMMENT_RATE_LIMIT: RateLimit = { name: 'saveComment', maxCount: 30, windowMs: 10 * MINUTE_MS };
 
@@ -32,7 +33,7 @@ async function notifyPostAuthor(post: Post, comment: PostComment): Promise<void>
 }
 
 export const saveComment = defineCallable(saveCommentContract, async ({ uid, user }, { postId, commentId, body }) => {
-  assertCanPost(user);
+  assertPlanFeature(user, 'communityPosting');
   const post = await readOpenPost(uid, postId);
   await consumeRateLimit(uid, COMMENT_RATE_LIMIT);
 

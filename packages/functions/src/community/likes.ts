@@ -8,14 +8,15 @@ import { getLikePath, getPostPath } from '@fineweight/core/community/post';
 import { readActiveUser } from '../common/activeUser';
 import { defineCallable } from '../common/callable';
 import { firestore, getReference, readDocument } from '../common/firebase';
+import { assertPlanFeature } from '../common/planFeature';
 import { consumeRateLimit } from '../common/rateLimit';
-import { assertCanPost, readOpenPost } from './postAccess';
+import { readOpenPost } from './postAccess';
 
 export const LIKE_RATE_LIMIT: RateLimit = { name: 'setLike', maxCount: 60, windowMs: MINUTE_MS };
 
 export const setLike = defineCallable(setLikeContract, async ({ uid, user }, { postId, isLiked }) => {
   // Withdrawing a like needs no plan, like deleting a post.
-  if (isLiked) assertCanPost(user);
+  if (isLiked) assertPlanFeature(user, 'communityPosting');
   await readOpenPost(uid, postId);
   await consumeRateLimit(uid, LIKE_RATE_LIMIT);
 

@@ -1,16 +1,9 @@
-import type { User } from '@fineweight/core/auth/user';
 import type { Post } from '@fineweight/core/community/post';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { getPostPath } from '@fineweight/core/community/post';
-import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { readDocument } from '../common/firebase';
 import { hasBlocked } from '../messages/blocks';
-
-export function assertCanPost(user: User): void {
-  if (getPlanLimits(user, Date.now()).communityPosting) return;
-  throw new AppError('premiumRequired', `The plan of user ${user.authSubject} lacks communityPosting.`);
-}
 
 export function assertAuthor(uid: string, { id, authorId }: Pick<Post, 'id' | 'authorId'>): void {
   if (authorId !== uid) throw new AppError('forbidden', `User ${uid} is not the author of ${id}.`);

@@ -9,9 +9,10 @@ import { readActiveUser } from '../common/activeUser';
 import { defineCallable } from '../common/callable';
 import { deleteDocumentTree } from '../common/deleteDocumentTree';
 import { firestore, getReference, readDocument } from '../common/firebase';
+import { assertPlanFeature } from '../common/planFeature';
 import { consumeRateLimit } from '../common/rateLimit';
 import { attachPhotos } from '../photos/attachPhotos';
-import { assertAuthor, assertCanPost } from './postAccess';
+import { assertAuthor } from './postAccess';
 
 export const POST_RATE_LIMIT: RateLimit = { name: 'savePost', maxCount: 20, windowMs: HOUR_MS };
 
@@ -23,7 +24,7 @@ function assertEditable(uid: string, post: Post | undefined): void {
 
 export const savePost = defineCallable(savePostContract, async ({ uid, user }, { postId, ...requestedFields }) => {
   const path = getPostPath(postId);
-  assertCanPost(user);
+  assertPlanFeature(user, 'communityPosting');
   assertEditable(uid, await readDocument(path));
   await consumeRateLimit(uid, POST_RATE_LIMIT);
   const photoUrls = await attachPhotos({

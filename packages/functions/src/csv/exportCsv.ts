@@ -1,17 +1,17 @@
 import type { QuerySpec } from '@fineweight/core/common/query';
 import type { ExportCursor, ExportPage } from '@fineweight/core/csv/contracts';
+import type { RateLimit } from '../common/rateLimit';
 
-import { AppError } from '@fineweight/core/common/appError';
 import { DAY_MS } from '@fineweight/core/common/time';
 import { exportCsvContract } from '@fineweight/core/csv/contracts';
 import { formatHoldingsCsv, formatSalesCsv } from '@fineweight/core/csv/exportCsv';
 import { createHoldingExportQuery, createSaleExportQuery } from '@fineweight/core/csv/queries';
-import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { runQuery } from '../common/buildQuery';
 import { defineCallable } from '../common/callable';
+import { assertPlanFeature } from '../common/planFeature';
 import { consumeRateLimit } from '../common/rateLimit';
 
-const PAGE_RATE_LIMIT = { name: 'exportCsv', maxCount: 500, windowMs: DAY_MS };
+const PAGE_RATE_LIMIT: RateLimit = { name: 'exportCsv', maxCount: 500, windowMs: DAY_MS };
 
 async function exportPage<Document extends ExportCursor>(
   query: QuerySpec<Document>,
@@ -27,7 +27,7 @@ async function exportPage<Document extends ExportCursor>(
 }
 
 export const exportCsv = defineCallable(exportCsvContract, async ({ uid, user }, { kind, cursor }) => {
-  if (!getPlanLimits(user, Date.now()).csvExport) throw new AppError('premiumRequired', 'exportCsv requires Premium.');
+  assertPlanFeature(user, 'csvExport');
   await consumeRateLimit(uid, PAGE_RATE_LIMIT);
   return kind === 'holdings'
     ? exportPage(createHoldingExportQuery(uid, cursor), formatHoldingsCsv)

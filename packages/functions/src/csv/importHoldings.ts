@@ -1,5 +1,6 @@
 import type { ImportRow } from '@fineweight/core/csv/contracts';
 import type { HoldingRecord } from '@fineweight/core/portfolio/holding';
+import type { RateLimit } from '../common/rateLimit';
 
 import { v5 } from 'uuid';
 
@@ -19,7 +20,7 @@ import { readHoldings, writeHoldings } from '../portfolio/writeHoldings';
 const HOLDING_ID_NAMESPACE = 'b0a7e0d4-5c1f-4f43-9a55-31e1034768aa';
 
 /** Allows the largest file four times a day. */
-const BATCH_RATE_LIMIT = { name: 'importHoldings', maxCount: 500, windowMs: DAY_MS };
+const BATCH_RATE_LIMIT: RateLimit = { name: 'importHoldings', maxCount: 500, windowMs: DAY_MS };
 
 /** The records are dated a millisecond apart and end at `now`, which keeps the file's order. */
 function createRecords(uid: string, importId: string, rows: ImportRow[], now: number): HoldingRecord[] {

@@ -83,9 +83,12 @@ async function reviewApplication(
     const review = { reviewerId, reviewedAt: Date.now(), reason };
     transaction.update(getReference(applicationPath), { status: outcome, review });
     const dealerReference = getReference(getDealerPath(dealerId));
-    if (outcome === 'verified')
+    // A suspended dealer enters the directory when the suspension is lifted.
+    if (outcome === 'verified' && applicant.status === 'active') {
       transaction.set(dealerReference, createDealer(dealerId, application, review.reviewedAt));
-    else transaction.delete(dealerReference);
+    } else {
+      transaction.delete(dealerReference);
+    }
     writeRoleAndBadge(transaction, applicant, outcome === 'verified');
     return review;
   });

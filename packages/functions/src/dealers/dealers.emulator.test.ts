@@ -9,9 +9,11 @@ import { getDealerApplicationPath } from '@fineweight/core/dealers/dealerApplica
 import { getQuoteRequestPath } from '@fineweight/core/dealers/quote';
 import { createTestApplicationFields } from '@fineweight/core/test/dealerFixtures';
 import { answerQuote, applyAsDealer, approveDealer, closeQuote, rejectDealer, requestQuote, revokeDealer } from '.';
+import { reportAs, resolveAs } from '../../test/community';
 import { readConversation } from '../../test/conversations';
 import { invokeAs } from '../../test/invokeAs';
 import { createTestUser } from '../../test/users';
+import { liftSuspension } from '../admin';
 import { readDocument } from '../common/firebase';
 
 const REASON = 'The registration has lapsed.';
@@ -146,5 +148,43 @@ describe('quotes', () => {
   it('refuses a close from a third user', async () => {
     const quoteId = await sendRequest(dealer);
     await expect(invokeAs(stranger, closeQuote, { quoteId })).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('a suspended dealer', () => {
+  async function suspendDealer(submission) {
+    const target = { targetType: 'user', targetId: submission.dealerId };
+    await reportAs(requester, target);
+    await resolveAs(admin, target, 'suspend');
+    return submission;
+  }
+
+  function liftDealerSuspension({ dealerId }) {
+    return invokeAs(admin, liftSuspension, { actionId: createId(), uid: dealerId });
+  }
+
+  it('leaves the directory', async () => {
+    const submission = await suspendDealer(await createVerifiedDealer());
+    expect(await readStanding(submission)).toMatchObject({ isListed: false });
+  });
+
+  it('returns to the directory when the suspension is lifted', async () => {
+    const submission = await createVerifiedDealer();
+    const directoryEntry = await readDocument(getDealerPath(submission.dealerId));
+    await liftDealerSuspension(await suspendDealer(submission));
+    expect(await readDocument(getDealerPath(submission.dealerId))).toEqual(directoryEntry);
+  });
+
+  it('does not return to the directory after a revocation', async () => {
+    const submission = await suspendDealer(await createVerifiedDealer());
+    await invokeAs(admin, revokeDealer, submission);
+    await liftDealerSuspension(submission);
+    expect(await readStanding(submission)).toMatchObject({ isListed: false });
+  });
+
+  it('does not enter the directory on approval', async () => {
+    const submission = await suspendDealer(await submitApplication(await createTestUser()));
+    await invokeAs(admin, approveDealer, submission);
+    expect(await readStanding(submission)).toMatchObject({ isListed: false });
   });
 });

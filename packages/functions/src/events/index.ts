@@ -1,9 +1,9 @@
 import { AppError } from '@fineweight/core/common/appError';
 import { deleteEventContract, setEventReminderContract, writeEventContract } from '@fineweight/core/events/contracts';
 import { createEventRecord, getEventPath, getEventReminderPath } from '@fineweight/core/events/event';
-import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { defineAdminCallable, defineCallable } from '../common/callable';
 import { getReference, readDocument } from '../common/firebase';
+import { assertPlanFeature } from '../common/planFeature';
 
 export const writeEvent = defineAdminCallable(writeEventContract, async (_caller, { eventId, fields }) => {
   await getReference(getEventPath(eventId)).set(createEventRecord(eventId, fields));
@@ -25,14 +25,11 @@ export const setEventReminder = defineCallable(
       return null;
     }
 
-    const now = Date.now();
-    if (!getPlanLimits(user, now).eventReminders) {
-      throw new AppError('premiumRequired', `The plan of user ${uid} has no event reminders.`);
-    }
+    assertPlanFeature(user, 'eventReminders');
     if (!(await readDocument(getEventPath(eventId)))) {
       throw new AppError('notFound', `Event ${eventId} does not exist.`);
     }
-    await reference.set({ eventId, createdAt: now });
+    await reference.set({ eventId, createdAt: Date.now() });
     return null;
   },
 );

@@ -1,12 +1,12 @@
 // The only writers of a listing's status and reservation. Each takes a listing that was read in `transaction`,
 // only writes, and does nothing when the listing is already in the requested state.
-import type { Listing, ListingStatus } from '@fineweight/core/marketplace/listing';
+import type { Listing } from '@fineweight/core/marketplace/listing';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { getListingPath } from '@fineweight/core/marketplace/listing';
-import { createSellerListingsQuery, OPEN_STATUSES } from '@fineweight/core/marketplace/queries';
-import { runQuery } from '../common/buildQuery';
+import { createSellerListingsQuery, ENDED_STATUSES, OPEN_STATUSES } from '@fineweight/core/marketplace/queries';
+import { drainQuery, runQuery } from '../common/buildQuery';
 import { firestore, getReference, readDocument } from '../common/firebase';
 
 type ListingState = Pick<Listing, 'status' | 'statusReason' | 'acceptedOfferId'>;
@@ -17,6 +17,12 @@ function updateState(transaction: Transaction, { id }: Listing, state: Partial<L
 
 export function assertListingActive({ id, status }: Listing): void {
   if (status !== 'active') throw new AppError('listingUnavailable', `Listing ${id} has status ${status}.`);
+}
+
+/** Refuses a listing that is not active, or that an accepted offer has reserved. */
+export function assertListingAvailable(listing: Listing): void {
+  assertListingActive(listing);
+  if (listing.acceptedOfferId) throw new AppError('listingReserved', `Listing ${listing.id} has an accepted offer.`);
 }
 
 /** Reads a listing in any status. */
@@ -67,24 +73,27 @@ export function releaseListing(transaction: Transaction, listing: Listing, offer
   if (listing.acceptedOfferId === offerId) updateState(transaction, listing, { acceptedOfferId: null });
 }
 
-/** Calls `update` for each of the seller's active and hidden listings, in one transaction. */
-export function updateOpenListings(
+/**
+ * Calls `update` for each of the seller's active and hidden listings, in a transaction of its own. Index entries
+ * count toward a commit's limit of 10 MiB, and one listing has up to thousands: one for each search prefix and index.
+ */
+export async function updateOpenListings(
   sellerId: string,
   update: (transaction: Transaction, listing: Listing) => void,
 ): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const listings = await runQuery(createSellerListingsQuery(sellerId, OPEN_STATUSES), transaction);
-    for (const listing of listings) update(transaction, listing);
-  });
+  const listings = await runQuery(createSellerListingsQuery(sellerId, OPEN_STATUSES));
+  await Promise.all(
+    listings.map(({ id }) =>
+      firestore.runTransaction(async (transaction) => {
+        const listing = await readDocument(getListingPath(id), transaction);
+        if (listing) update(transaction, listing);
+      }),
+    ),
+  );
 }
 
-/** Deletes every listing document of the seller, in any status. It is safe to repeat after an interruption. */
-export async function deleteSellerListings(sellerId: string): Promise<void> {
-  const statuses: ListingStatus[] = ['active', 'hidden', 'sold', 'removed'];
-  const query = createSellerListingsQuery(sellerId, statuses, 200);
-  for (let listings = await runQuery(query); listings.length > 0; listings = await runQuery(query)) {
-    const batch = firestore.batch();
-    for (const { id } of listings) batch.delete(getReference(getListingPath(id)));
-    await batch.commit();
-  }
+/** Deletes the seller's listings in any status, each in its own commit for the same limit. It is safe to repeat. */
+export function deleteSellerListings(sellerId: string): Promise<void> {
+  const query = createSellerListingsQuery(sellerId, [...OPEN_STATUSES, ...ENDED_STATUSES]);
+  return drainQuery(query, ({ ref }) => ref.delete());
 }

@@ -12,7 +12,7 @@ import { createSearchFields } from '@fineweight/core/marketplace/searchWords';
 import { defineCallable } from '../common/callable';
 import { firestore, getReference } from '../common/firebase';
 import { attachPhotos } from '../photos/attachPhotos';
-import { assertListingActive, readListing, removeListing, setListingSold } from './listingStatus';
+import { assertListingAvailable, readListing, removeListing, setListingSold } from './listingStatus';
 
 async function readOwnListing(uid: string, listingId: string, transaction?: Transaction): Promise<Listing> {
   const listing = await readListing(listingId, transaction);
@@ -20,19 +20,13 @@ async function readOwnListing(uid: string, listingId: string, transaction?: Tran
   return listing;
 }
 
-/** A buyer accepted the listing as it stands, so it cannot change while it is reserved. */
-function assertListingEditable(listing: Listing): void {
-  assertListingActive(listing);
-  if (listing.acceptedOfferId) throw new AppError('listingReserved', `Listing ${listing.id} has an accepted offer.`);
-}
-
 export const updateListing = defineCallable(updateListingContract, async ({ uid }, { listingId, fields }) => {
-  assertListingEditable(await readOwnListing(uid, listingId));
+  assertListingAvailable(await readOwnListing(uid, listingId));
   const path = getListingPath(listingId);
   const photoUrls = await attachPhotos({ uid, documentPath: path, photoUrls: fields.photoUrls, isPublic: true });
 
   await firestore.runTransaction(async (transaction) => {
-    assertListingEditable(await readOwnListing(uid, listingId, transaction));
+    assertListingAvailable(await readOwnListing(uid, listingId, transaction));
     transaction.update(getReference(path), {
       ...fields,
       ...createSearchFields(fields),

@@ -2,7 +2,7 @@ import type { Decimal } from '@fineweight/core/common/decimal';
 import type { PriceAlert, PriceAlertFields } from '@fineweight/core/markets/priceAlert';
 import type { MarketPrices } from '@fineweight/core/markets/prices';
 
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import { CURRENCIES } from '@fineweight/core/common/currency';
 import { METAL_LABELS, METALS } from '@fineweight/core/common/metal';
@@ -10,6 +10,7 @@ import { ALERT_DIRECTIONS, getAlertSpot, getPriceAlertPath } from '@fineweight/c
 import { createReachedPriceAlertsQuery } from '@fineweight/core/markets/queries';
 import { runQuery } from '../common/buildQuery';
 import { firestore, getReference, readDocument } from '../common/firebase';
+import { formatMoney } from '../common/formatMoney';
 import { sendNotification } from '../notifications/sendNotification';
 
 type AlertKind = Omit<PriceAlertFields, 'targetPrice'>;
@@ -21,12 +22,11 @@ const ALERT_KINDS: AlertKind[] = METALS.flatMap((metal) =>
 /** The notification precedes the status change and is idempotent, so an interrupted run neither loses nor repeats it. */
 async function triggerAlert(alert: PriceAlert, spot: Decimal): Promise<void> {
   const { id, uid, metal, direction, targetPrice, currency, armedAt } = alert;
-  const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
   await sendNotification(uid, {
     id: `priceAlert-${id}-${armedAt}`,
     category: 'priceAlerts',
-    title: `${METAL_LABELS[metal]} is ${direction} ${formatter.format(Number(targetPrice))}`,
-    body: `Spot reached ${formatter.format(spot.toNumber())} per ozt.`,
+    title: `${METAL_LABELS[metal]} is ${direction} ${formatMoney(targetPrice, currency)}`,
+    body: `Spot reached ${formatMoney(spot.toString(), currency)} per ozt.`,
     link: { route: 'PriceAlerts', params: {} },
   });
 

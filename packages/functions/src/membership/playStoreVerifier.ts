@@ -1,6 +1,7 @@
 import type { GoogleAuth } from 'google-auth-library';
 import type { ReceiptVerifier, VerifiedPurchase } from './verifiedPurchase';
 
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { AppError } from '@fineweight/core/common/appError';
@@ -46,6 +47,8 @@ function getAccountToken({ externalAccountIdentifiers, outOfAppPurchaseContext }
 }
 
 function throwStoreUnavailable(cause: unknown): never {
+  // A callable does not log an `AppError`, and this one can mean that the service account lacks access to Play.
+  logger.error(`The Google Play Developer API request failed: ${String(cause)}`);
   throw new AppError('storeUnavailable', 'The Google Play Developer API request failed.', { cause });
 }
 

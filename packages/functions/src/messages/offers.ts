@@ -18,6 +18,7 @@ import { defineCallable } from '../common/callable';
 import { readDocument } from '../common/firebase';
 import {
   assertListingActive,
+  assertListingAvailable,
   readListing,
   releaseListing,
   reserveListing,
@@ -33,11 +34,6 @@ const ACTIONS_THAT_NEED_CONTACT: OfferAction[] = ['accept', 'confirm'];
 function getListingSummary({ id, listing }: Conversation): ListingSummary {
   if (!listing) throw new AppError('invalidRequest', `Conversation ${id} has no listing.`);
   return listing;
-}
-
-function assertOpenToOffers(listing: Listing): void {
-  assertListingActive(listing);
-  if (listing.acceptedOfferId) throw new AppError('listingReserved', `Listing ${listing.id} has an accepted offer.`);
 }
 
 function assertTermsFitListing(terms: OfferTerms, { id, type, currency }: Listing): void {
@@ -60,7 +56,7 @@ export const makeOffer = defineCallable(makeOfferContract, async ({ uid }, reque
   await postMessage({ conversationId, messageId: offerId, senderId: uid }, async (transaction, conversation) => {
     const listing = await readListing(getListingSummary(conversation).id, transaction);
     const now = Date.now();
-    assertOpenToOffers(listing);
+    assertListingAvailable(listing);
     assertTermsFitListing(terms, listing);
     assertReplaceable(conversation.offer, counteredOfferId, uid, now);
     return {
@@ -75,7 +71,7 @@ async function acceptOffer(transaction: Transaction, conversation: Conversation,
   const offeredLot = getListingSummary(conversation);
   // Reading the listing in the transaction is what gives two simultaneous accepts one winner.
   const listing = await readListing(offeredLot.id, transaction);
-  assertOpenToOffers(listing);
+  assertListingAvailable(listing);
   if (!isSameLot(offeredLot, toListingSummary(listing))) {
     throw new AppError('conflict', `Listing ${listing.id} was edited after offer ${offer.id} was made.`);
   }

@@ -7,6 +7,7 @@ import { AppError } from '@fineweight/core/common/appError';
 import { getConversationPath, getCounterpartId, withMessage } from '@fineweight/core/messages/conversation';
 import { getMessagePath, summarizeMessage } from '@fineweight/core/messages/message';
 import { firestore, getReference, readDocument } from '../common/firebase';
+import { formatMoney } from '../common/formatMoney';
 import { sendNotification } from '../notifications/sendNotification';
 import { hasBlocked } from './blocks';
 
@@ -52,10 +53,6 @@ export function appendMessage(
   transaction.create(getReference(getMessagePath(conversation.id, messageId)), message);
   transaction.set(getReference(getConversationPath(conversation.id)), withMessage(conversation, message));
   return message;
-}
-
-function formatMoney(amount: string, currency: string): string {
-  return new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(Number(amount));
 }
 
 /** A repeated call for the same message sends nothing more. */

@@ -6,7 +6,7 @@ import type { Feed } from './feedList';
 import { createHash } from 'node:crypto';
 import { parseFeed } from 'feedsmith';
 
-import { truncateText } from '../notifications/truncateText';
+import { truncateText } from '../common/truncateText';
 import { extractParagraphs } from './plainText';
 
 export const MAX_ITEMS_PER_FEED = 30;

@@ -3,13 +3,13 @@ import type { NewsItem } from '@fineweight/core/news/newsItem';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 import type { Feed } from './feedList';
 
-import { warn } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { DAY_MS } from '@fineweight/core/common/time';
 import { getNewsItemPath } from '@fineweight/core/news/newsItem';
 import { createExpiredNewsQuery } from '@fineweight/core/news/queries';
-import { runQuery } from '../common/buildQuery';
+import { drainQuery } from '../common/buildQuery';
 import { firestore, getReference, readDocuments } from '../common/firebase';
 import { downloadFeed } from './downloadFeed';
 import { parseNewsItems } from './parseNewsItems';
@@ -20,7 +20,7 @@ async function readFeedItems(feed: Feed, now: EpochMs): Promise<NewsItem[]> {
   try {
     return parseNewsItems(await downloadFeed(feed.url), feed, now);
   } catch (error) {
-    warn(`Skipped the feed ${feed.url}: ${String(error)}`);
+    logger.warn(`Skipped the feed ${feed.url}: ${String(error)}`);
     return [];
   }
 }
@@ -46,27 +46,16 @@ async function storeNewItems(items: NewsItem[]): Promise<void> {
   await batch.commit();
 }
 
-async function deleteExpiredItems(publishedBefore: EpochMs): Promise<void> {
-  const query = createExpiredNewsQuery(publishedBefore);
-  let items;
-  do {
-    items = await runQuery(query);
-    const batch = firestore.batch();
-    for (const { id } of items) batch.delete(getReference(getNewsItemPath(id)));
-    await batch.commit();
-  } while (items.length === query.limit);
-}
-
 /** Stores the feeds' new items and deletes expired ones. A feed that fails is logged and skipped. */
 export async function refreshNews(feeds: Feed[], now: EpochMs): Promise<void> {
   const expiryTime = now - NEWS_RETENTION_MS;
   const itemsByFeed = await Promise.all(feeds.map((feed) => readFeedItems(feed, now)));
   await storeNewItems(removeDuplicateItems(itemsByFeed.flat().filter(({ publishedAt }) => publishedAt >= expiryTime)));
-  await deleteExpiredItems(expiryTime);
+  await drainQuery(createExpiredNewsQuery(expiryTime), ({ ref }) => ref.delete());
 }
 
-export function defineRefreshNewsJob(getFeeds: () => Feed[] | Promise<Feed[]>): ScheduleFunction {
-  return onSchedule({ schedule: 'every 30 minutes', timeoutSeconds: 120, memory: '512MiB' }, async () =>
+export function createRefreshNewsJob(getFeeds: () => Feed[] | Promise<Feed[]>): ScheduleFunction {
+  return onSchedule({ schedule: 'every 30 minutes', timeoutSeconds: 120 }, async () =>
     refreshNews(await getFeeds(), Date.now()),
   );
 }

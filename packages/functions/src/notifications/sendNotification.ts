@@ -7,7 +7,7 @@ import { DAY_MS } from '@fineweight/core/common/time';
 import { getNotificationPath } from '@fineweight/core/notifications/notification';
 import { getPreferencesPath } from '@fineweight/core/settings/preferences';
 import { firestore, readDocument } from '../common/firebase';
-import { truncateText } from './truncateText';
+import { truncateText } from '../common/truncateText';
 
 const RETENTION_MS = 60 * DAY_MS;
 const MAX_TITLE_LENGTH = 120;

@@ -8,7 +8,7 @@ import { DAY_MS } from '@fineweight/core/common/time';
 import { getPhotoPath } from '@fineweight/core/photos/photo';
 import { getPhotoUrl } from '@fineweight/core/photos/photoUrl';
 import { createDuePhotosQuery, createOwnerPhotosQuery } from '@fineweight/core/photos/queries';
-import { runQuery } from '../common/buildQuery';
+import { drainQuery } from '../common/buildQuery';
 import { firestore, getReference, readDocument } from '../common/firebase';
 import { deletePhoto } from './photoStorage';
 
@@ -57,19 +57,16 @@ function checkDuePhoto(photoId: string, now: EpochMs): Promise<void> {
 }
 
 /** Checks every photo that is due at `now`. A run that times out leaves the rest due for the next one. */
-export async function deleteUnusedPhotos(now: EpochMs): Promise<void> {
-  for (;;) {
-    const photos = await runQuery(createDuePhotosQuery(now));
-    if (photos.length === 0) return;
-    await Promise.all(photos.map(({ id }) => checkDuePhoto(id, now)));
-  }
+export function deleteUnusedPhotos(now: EpochMs): Promise<void> {
+  return drainQuery(createDuePhotosQuery(now), ({ id }) => checkDuePhoto(id, now));
 }
 
-/** Deletes every photo that `uid` uploaded, whether or not a document names it. */
-export async function deleteUserPhotos(uid: string): Promise<void> {
-  for (;;) {
-    const photos = await runQuery(createOwnerPhotosQuery(uid));
-    if (photos.length === 0) return;
-    await firestore.runTransaction(async (transaction) => photos.forEach(({ id }) => deletePhoto(transaction, id)));
-  }
+/**
+ * Deletes every photo that `uid` uploaded, whether or not a document names it. Each has its own transaction, because
+ * the bytes of deleted documents count toward a commit's limit of 10 MiB.
+ */
+export function deleteUserPhotos(uid: string): Promise<void> {
+  return drainQuery(createOwnerPhotosQuery(uid), ({ id }) =>
+    firestore.runTransaction(async (transaction) => deletePhoto(transaction, id)),
+  );
 }

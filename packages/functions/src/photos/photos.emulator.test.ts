@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createId } from '@fineweight/core/common/id';
 import { DAY_MS } from '@fineweight/core/common/time';
@@ -15,7 +15,7 @@ import { firestore } from '../common/firebase';
 import { syncHoldings } from '../portfolio';
 import { attachPhotos } from './attachPhotos';
 import { deleteUnusedPhotos, deleteUserPhotos } from './deletePhotos';
-import { readRendition } from './photoStorage';
+import { readOwnPhoto, readRendition } from './photoStorage';
 
 async function createUserWithPhoto() {
   const uid = await createTestUser();
@@ -150,4 +150,20 @@ it("deletes all of one user's photos and no others", async () => {
   const [deletedUser, otherUser] = await Promise.all([createUserWithPhoto(), createUserWithPhoto()]);
   await deleteUserPhotos(deletedUser.uid);
   expect([await isStored(deletedUser.url), await isStored(otherUser.url)]).toEqual([false, true]);
+});
+
+it("deletes each of a user's photos in its own transaction, to stay within the size limit of a commit", async () => {
+  const { uid } = await createUserWithPhoto();
+  await uploadTestPhoto(uid);
+  const runTransaction = vi.spyOn(firestore, 'runTransaction');
+  onTestFinished(() => runTransaction.mockRestore());
+  await deleteUserPhotos(uid);
+  expect(runTransaction).toHaveBeenCalledTimes(2);
+});
+
+it("leaves the photo unattached when a suspended user's holding is refused", async () => {
+  const { uid, url } = await createUserWithPhoto();
+  await firestore.doc(`users/${uid}`).update({ status: 'suspended' });
+  await expect(invokeAs(uid, syncHoldings, { mutations: [createHoldingMutation([url])] })).rejects.toThrow();
+  expect(await readOwnPhoto(uid, url)).toMatchObject({ documentPaths: [] });
 });

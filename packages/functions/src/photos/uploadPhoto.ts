@@ -9,7 +9,7 @@ import { consumeRateLimit } from '../common/rateLimit';
 import { encodeRenditions } from './encodeRenditions';
 import { createPhoto, findPhotoBySource } from './photoStorage';
 
-const UPLOAD_LIMIT: RateLimit = {
+const UPLOAD_RATE_LIMIT: RateLimit = {
   name: 'uploadPhoto',
   maxCount: MAX_UPLOADS_PER_DAY,
   windowMs: DAY_MS,
@@ -22,7 +22,7 @@ export const uploadPhoto = defineCallable(
     const earlierUpload = await findPhotoBySource(uid, uploadId);
     if (earlierUpload) return { url: getPhotoUrl(earlierUpload.id) };
 
-    await consumeRateLimit(uid, UPLOAD_LIMIT);
+    await consumeRateLimit(uid, UPLOAD_RATE_LIMIT);
     const photo = await createPhoto(uid, uploadId, await encodeRenditions(Buffer.from(base64, 'base64')));
     return { url: getPhotoUrl(photo.id) };
   },

@@ -8,7 +8,7 @@ import { getPlanLimits } from '@fineweight/core/membership/plans';
 import { syncHoldingsContract } from '@fineweight/core/portfolio/contracts';
 import { applyMutationBatch } from '@fineweight/core/portfolio/mutationBatch';
 import { readActiveUser } from '../common/activeUser';
-import { defineSignedInCallable } from '../common/callable';
+import { defineCallable } from '../common/callable';
 import { firestore, getReference, readDocuments } from '../common/firebase';
 import { attachHoldingPhotos } from '../photos/attachHoldingPhotos';
 import { readHoldings, writeHoldings } from './writeHoldings';
@@ -23,7 +23,7 @@ function getReceiptPath(uid: string, mutationId: string): DocumentPath<MutationR
   return `users/${uid}/holdingMutations/${mutationId}`;
 }
 
-export const syncHoldings = defineSignedInCallable(syncHoldingsContract, async ({ uid }, request) => {
+export const syncHoldings = defineCallable(syncHoldingsContract, async ({ uid }, request) => {
   const mutations = await attachHoldingPhotos(uid, request.mutations);
   return firestore.runTransaction(async (transaction) => {
     const user = await readActiveUser(uid, transaction);

@@ -93,6 +93,9 @@ export async function addBlock(actor, other) {
 
 export async function addSuspension(account, reporter, admin) {
   const target = { targetType: 'user', targetId: account.uid };
+  const directoryEntry = await firestore.doc(`dealers/${account.uid}`).get();
   await reportAs(reporter.uid, target);
   await resolveAs(admin, target, 'suspend');
+  // The suspension deletes the entry, but the account must keep a document in every collection.
+  await directoryEntry.ref.set(directoryEntry.data());
 }
