@@ -2,19 +2,23 @@ rules_version = '2';
 
 // Everything is denied unless a rule below allows it. The app writes only documents that the user owns and that
 // have no plan limit and no second party. Every other write goes through a callable function.
+//
+// No client can access deletedUsers, photos, subscriptionReceipts, or a user's dealPartners, holdingMutations and
+// rateLimits, so they have no rule.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A token stays valid for up to an hour after its account is deleted or suspended, so the rules check both.
+    // Callers. A token stays valid for up to an hour after its account is deleted or suspended, so both are checked.
+
     function isMember() {
       return request.auth != null && !exists(/databases/$(database)/documents/deletedUsers/$(request.auth.uid));
     }
 
-    function isOwner(uid) {
-      return isMember() && request.auth.uid == uid;
-    }
-
     function getUser() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isOwner(uid) {
+      return isMember() && request.auth.uid == uid;
     }
 
     function isActiveOwner(uid) {
@@ -25,6 +29,8 @@ service cloud.firestore {
       return isMember() && getUser().role == 'admin' && getUser().status == 'active';
     }
 
+    // Values
+
     function hasExactKeys(data, keys) {
       return data.keys().hasOnly(keys) && data.keys().hasAll(keys);
     }
@@ -33,23 +39,59 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
-    function isCurrency(value) {
-      return value in ['USD', 'EUR', 'GBP', 'CAD', 'AUD'];
-    }
+    // A user's private data. Admins cannot read it.
 
     match /users/{uid} {
       allow get: if isOwner(uid);
 
-      match /settings/preferences {
-        function isPreferences(data) {
-          return hasExactKeys(data, ['currency', 'notifications'])
-            && isCurrency(data.currency)
-            && hasExactKeys(data.notifications, ['messages', 'priceAlerts', 'wishMatches', 'community', 'eventReminders'])
-            && data.notifications.values().hasOnly([true, false]);
+      match /aiRequests/{requestId} { allow read: if isOwner(uid); }
+      match /eventReminders/{eventId} { allow read: if isOwner(uid); }
+      match /holdings/{holdingId} { allow read: if isOwner(uid); }
+      match /imports/{importId} { allow read: if isOwner(uid); }
+      match /listingSources/{listingId} { allow read: if isOwner(uid); }
+      match /notifications/{notificationId} { allow read: if isOwner(uid); }
+      match /priceAlerts/{alertId} { allow read: if isOwner(uid); }
+      match /sales/{saleId} { allow read: if isOwner(uid); }
+      match /savedReplies/{replyId} { allow read: if isOwner(uid); }
+
+      match /blockedUsers/{blockedUid} {
+        function isBlockedUser(data) {
+          return hasExactKeys(data, ['id', 'createdAt'])
+            && data.id == blockedUid
+            && isText(blockedUid, 1, 128)
+            && blockedUid != uid
+            && data.createdAt is int;
         }
 
-        allow get: if isOwner(uid);
-        allow update: if isActiveOwner(uid) && isPreferences(request.resource.data);
+        allow read: if isOwner(uid);
+        allow create, update: if isActiveOwner(uid) && isBlockedUser(request.resource.data);
+        allow delete: if isActiveOwner(uid);
+      }
+
+      match /favorites/{favoriteId} {
+        function isListingFavorite(data) {
+          let listing = get(/databases/$(database)/documents/listings/$(data.targetId)).data;
+          return listing.sellerId != uid
+            && hasExactKeys(data.listing, ['title', 'metal', 'form'])
+            && isText(data.listing.title, 3, 80)
+            && data.listing.metal in ['gold', 'silver', 'platinum', 'palladium']
+            && data.listing.form in ['coin', 'bar', 'round', 'other'];
+        }
+
+        function isFavorite(data) {
+          return hasExactKeys(data, ['id', 'targetType', 'targetId', 'listing', 'createdAt'])
+            && isText(data.targetId, 1, 128)
+            && data.id == favoriteId
+            && favoriteId == data.targetType + '_' + data.targetId
+            && data.createdAt is int
+            && (data.targetType == 'listing'
+              ? isListingFavorite(data)
+              : data.targetType in ['dealer', 'holding'] && data.listing == null);
+        }
+
+        allow read: if isOwner(uid);
+        allow create, update: if isActiveOwner(uid) && isFavorite(request.resource.data);
+        allow delete: if isActiveOwner(uid);
       }
 
       match /savedEvents/{eventId} {
@@ -65,14 +107,20 @@ service cloud.firestore {
         allow delete: if isActiveOwner(uid);
       }
 
-      // Private data that the server writes. Admins cannot read it.
-      match /{collectionId}/{documentId} {
-        allow read: if isOwner(uid) && collectionId in [
-          'holdings', 'sales', 'imports', 'priceAlerts', 'aiRequests', 'notifications', 'savedReplies',
-          'eventReminders', 'listingSources'
-        ];
+      match /settings/preferences {
+        function isPreferences(data) {
+          return hasExactKeys(data, ['currency', 'notifications'])
+            && data.currency in ['USD', 'EUR', 'GBP', 'CAD', 'AUD']
+            && hasExactKeys(data.notifications, ['messages', 'priceAlerts', 'wishMatches', 'community', 'eventReminders'])
+            && data.notifications.values().hasOnly([true, false]);
+        }
+
+        allow get: if isOwner(uid);
+        allow update: if isActiveOwner(uid) && isPreferences(request.resource.data);
       }
     }
+
+    // A user's public data
 
     match /profiles/{uid} {
       function isOwnAvatar(url) {
@@ -88,28 +136,36 @@ service cloud.firestore {
 
       allow get: if isMember();
       allow update: if isActiveOwner(uid) && isProfile(request.resource.data);
+
+      // The server saves wish items, because their number is limited.
+      match /wishItems/{wishId} {
+        allow read: if isMember();
+        allow delete: if isActiveOwner(uid);
+      }
     }
 
-    match /reputations/{uid} {
-      allow get: if isMember();
-    }
+    match /reputations/{uid} { allow get: if isMember(); }
 
-    match /users/{uid}/blockedUsers/{blockedUid} {
-      allow read: if isOwner(uid);
-      allow create, update: if isActiveOwner(uid)
-        && hasExactKeys(request.resource.data, ['id', 'createdAt'])
-        && request.resource.data.id == blockedUid
-        && isText(blockedUid, 1, 128)
-        && blockedUid != uid
-        && request.resource.data.createdAt is int;
-      allow delete: if isActiveOwner(uid);
-    }
+    // Reference data
 
-    function isParticipant(data) {
-      return isMember() && request.auth.uid in data.participantIds;
+    match /events/{eventId} { allow read: if isMember(); }
+    match /fxRates/{currency} { allow read: if isMember(); }
+    match /newsItems/{itemId} { allow read: if isMember(); }
+    match /priceSeries/{range} { allow read: if isMember(); }
+    match /spotPrices/{metal} { allow read: if isMember(); }
+
+    // Trading
+
+    match /listings/{listingId} {
+      allow read: if isMember()
+        && (resource.data.status in ['active', 'sold'] || resource.data.sellerId == request.auth.uid || isAdmin());
     }
 
     match /conversations/{conversationId} {
+      function isParticipant(conversation) {
+        return isMember() && request.auth.uid in conversation.participantIds;
+      }
+
       allow read: if isParticipant(resource.data);
       // unreadUids is a subset of participantIds. A query can filter on only one of the two arrays.
       allow list: if isMember() && request.auth.uid in resource.data.unreadUids;
@@ -119,18 +175,18 @@ service cloud.firestore {
       }
     }
 
-    match /quoteRequests/{quoteId} {
-      allow read: if isOwner(resource.data.requesterId) || isOwner(resource.data.dealerId);
-    }
-
-    match /dealers/{uid} {
-      allow read: if isMember();
-    }
+    match /dealers/{uid} { allow read: if isMember(); }
 
     match /dealerApplications/{uid} {
       allow get: if isOwner(uid);
       allow read: if isAdmin();
     }
+
+    match /quoteRequests/{quoteId} {
+      allow read: if isOwner(resource.data.requesterId) || isOwner(resource.data.dealerId);
+    }
+
+    // Community
 
     match /posts/{postId} {
       function canReadPost(post) {
@@ -143,59 +199,14 @@ service cloud.firestore {
         allow read: if canReadPost(get(/databases/$(database)/documents/posts/$(postId)).data);
       }
 
-      match /likes/{uid} {
-        allow get: if isOwner(uid);
-      }
+      match /likes/{uid} { allow get: if isOwner(uid); }
     }
 
-    match /reports/{reportId} {
-      allow read: if isAdmin() || isOwner(resource.data.reporterId);
-    }
+    // Moderation
 
-    match /{collectionId}/{documentId} {
-      allow read: if collectionId in ['reportCases', 'moderationActions', 'suspensions'] && isAdmin();
-    }
-
-    match /listings/{listingId} {
-      allow read: if isMember()
-        && (resource.data.status in ['active', 'sold'] || resource.data.sellerId == request.auth.uid || isAdmin());
-    }
-
-    match /users/{uid}/favorites/{favoriteId} {
-      function isListingFavorite(data) {
-        let listing = get(/databases/$(database)/documents/listings/$(data.targetId)).data;
-        return listing.sellerId != uid
-          && hasExactKeys(data.listing, ['title', 'metal', 'form'])
-          && isText(data.listing.title, 3, 80)
-          && data.listing.metal in ['gold', 'silver', 'platinum', 'palladium']
-          && data.listing.form in ['coin', 'bar', 'round', 'other'];
-      }
-
-      function isFavorite(data) {
-        return hasExactKeys(data, ['id', 'targetType', 'targetId', 'listing', 'createdAt'])
-          && isText(data.targetId, 1, 128)
-          && data.id == favoriteId
-          && favoriteId == data.targetType + '_' + data.targetId
-          && data.createdAt is int
-          && (data.targetType == 'listing'
-            ? isListingFavorite(data)
-            : data.targetType in ['dealer', 'holding'] && data.listing == null);
-      }
-
-      allow read: if isOwner(uid);
-      allow create, update: if isActiveOwner(uid) && isFavorite(request.resource.data);
-      allow delete: if isActiveOwner(uid);
-    }
-
-    // The server saves wish items, because their number is limited.
-    match /profiles/{uid}/wishItems/{wishId} {
-      allow read: if isMember();
-      allow delete: if isActiveOwner(uid);
-    }
-
-    // Reference data that the server writes.
-    match /{collectionId}/{documentId} {
-      allow read: if isMember() && collectionId in ['spotPrices', 'fxRates', 'priceSeries', 'newsItems', 'events'];
-    }
+    match /reports/{reportId} { allow read: if isAdmin() || isOwner(resource.data.reporterId); }
+    match /reportCases/{caseId} { allow read: if isAdmin(); }
+    match /moderationActions/{actionId} { allow read: if isAdmin(); }
+    match /suspensions/{uid} { allow read: if isAdmin(); }
   }
 }

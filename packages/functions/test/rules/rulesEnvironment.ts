@@ -13,9 +13,23 @@ const environment = await initializeTestEnvironment({
 
 afterAll(() => environment.cleanup());
 
+const clientsByUid = new Map();
+
 /** Returns a client that is subject to the rules, signed in as `uid` or signed out when `uid` is null. */
 export function connectAs(uid) {
-  return (uid === null ? environment.unauthenticatedContext() : environment.authenticatedContext(uid)).firestore();
+  if (!clientsByUid.has(uid)) {
+    const context = uid === null ? environment.unauthenticatedContext() : environment.authenticatedContext(uid);
+    clientsByUid.set(uid, context.firestore());
+  }
+  return clientsByUid.get(uid);
+}
+
+/** `callers` maps names to uids. Returns the names of those for whom the rules allow `sendRequest(uid)`. */
+export async function getAllowedCallers(callers, sendRequest) {
+  const names = Object.keys(callers);
+  const results = await Promise.allSettled(names.map((name) => sendRequest(callers[name])));
+  for (const { reason } of results) if (reason && reason.code !== 'permission-denied') throw reason;
+  return names.filter((_name, index) => results[index].status === 'fulfilled');
 }
 
 /** Runs a `QuerySpec` from core as `uid`, to check that the rules admit the app's real queries. */
