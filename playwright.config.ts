@@ -1,10 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const previewPort = Number(process.env.PREVIEW_PORT ?? 4173);
-const previewOptions = `--config dev/preview/vite.config.mts --mode development --outDir ../../build/preview-${previewPort}`;
-// Vite refuses a second preview of one project by default. A run with its own port and output directory is deliberate.
-const serverOptions = `--port ${previewPort} ${process.env.PREVIEW_PORT ? '--bypass-lock' : ''}`;
+const PREVIEW_PORT = 4173;
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts --mode development';
 
 function findChromium(): string {
   try {
@@ -15,7 +13,6 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  outputDir: `test-results/${previewPort}`,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   // The flows share one set of emulators, and some change the spot prices.
@@ -23,7 +20,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: `http://127.0.0.1:${previewPort}`,
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-US',
@@ -56,8 +53,8 @@ export default defineConfig({
     cwd: 'packages/mobile',
     // A development build keeps React's warnings, which fail a test.
     env: { NODE_ENV: 'development' },
-    command: `npx vite build ${previewOptions} && npx vite preview ${previewOptions} ${serverOptions}`,
-    port: previewPort,
+    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT}`,
+    port: PREVIEW_PORT,
     timeout: 240_000,
   },
 });
