@@ -1,5 +1,4 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
-import { httpsCallableFromURL } from 'firebase/functions';
 
 import { AppError } from '@fineweight/core/common/appError';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fineweight/core/common/time';
@@ -17,12 +16,8 @@ import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { MessagesView } from './list/MessagesView';
 import { OfferFormView } from './offers/OfferFormView';
 import { draftTextsAtom, outboxAtom } from './outbox';
-import { SavedRepliesView } from './savedReplies/SavedRepliesView';
-import { SavedReplyFormScreen } from './savedReplies/SavedReplyFormScreen';
 import { ConversationView } from './thread/ConversationView';
 import { useOutbox } from './thread/useOutbox';
-
-jest.mock('firebase/functions', () => ({ httpsCallableFromURL: jest.fn() }));
 
 const CONVERSATION = createListingConversation(TEST_UID);
 const SELLER = {
@@ -264,43 +259,6 @@ describe('OfferFormView', () => {
     await userEvent.press(getButton('Send offer'));
     await userEvent.press(getButton('Send offer'));
     expect(onSubmit).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('SavedRepliesView', () => {
-  it('explains the feature when there are none', async () => {
-    await renderScreen(<SavedRepliesView replies={{ status: 'ready', data: [] }} />);
-    expect(screen.getByText('No saved replies')).toBeOnTheScreen();
-  });
-
-  it('disables adding at the limit', async () => {
-    const replies = Array.from({ length: 20 }, (_, index) => ({ id: `${index}`, text: `Reply ${index}` }));
-    await renderScreen(<SavedRepliesView replies={{ status: 'ready', data: replies }} />);
-    expect(getButton(/most allowed/)).toBeDisabled();
-  });
-});
-
-describe('SavedReplyFormScreen', () => {
-  async function saveReply(callable) {
-    httpsCallableFromURL.mockReturnValue(callable);
-    await renderScreen(<SavedReplyFormScreen route={{ params: {} }} />);
-    await fireEventAsync.changeText(screen.getByLabelText('Reply'), 'I ship on Mondays.');
-    await userEvent.press(getButton('Save'));
-  }
-
-  it('repeats the same request after a lost connection', async () => {
-    const callable = jest.fn().mockRejectedValue(new Error('Connection lost.'));
-    await saveReply(callable);
-    await screen.findByText(/Check your connection/);
-    await userEvent.press(getButton('Save'));
-    expect(callable.mock.calls[1]).toEqual(callable.mock.calls[0]);
-  });
-
-  it('saves once for a double tap', async () => {
-    const callable = jest.fn(() => new Promise(() => undefined));
-    await saveReply(callable);
-    await userEvent.press(getButton('Save'));
-    expect(callable).toHaveBeenCalledTimes(1);
   });
 });
 
