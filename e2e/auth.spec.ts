@@ -1,5 +1,5 @@
 import { EMULATOR_PROJECT_ID } from '@fineweight/core/dev/emulators';
-import { expect, fillFields, getField, getText, submitSignIn, tapButton, test } from './support/app';
+import { expect, fillFields, getField, getText, signIn, submitSignIn, tapButton, test } from './support/app';
 import { createMember } from './support/server';
 
 test('a wrong password shows an inline error', async ({ page }) => {
@@ -31,6 +31,16 @@ test('a password reset sends a link to the address', async ({ page, request }) =
   expect((await response.json()).oobCodes).toContainEqual(
     expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
   );
+});
+
+test('a reinstalled app does not resume the session that the keychain kept', async ({ page }) => {
+  await signIn(page, await createMember());
+  // The preview keeps the session in localStorage and the app's own data in IndexedDB.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin: new URL(page.url()).origin, storageTypes: 'indexeddb' });
+  await page.reload();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('authUser');
+  await expect(getText(page, 'Already a member?')).toBeVisible();
 });
 
 for (const providerName of ['Apple', 'Google']) {
