@@ -9,7 +9,7 @@ async function readUsedCount({ uid }) {
   return (await firestore.doc(`users/${uid}`).get()).get('aiUsedThisMonth');
 }
 
-test('an identify request that times out shows an error and is not counted', async ({ page }) => {
+test('acceptance 9: an identify request that times out shows an error and is not counted', async ({ page }) => {
   const member = await openAiTool(page, 'Identify', { aiUsedThisMonth: 2 });
   await addPhoto(
     page,
