@@ -35,10 +35,13 @@ test('a password reset sends a link to the address', async ({ page, request }) =
 
 test('a reinstalled app does not resume the session that the keychain kept', async ({ page }) => {
   await signIn(page, await createMember());
+  const { origin } = new URL(page.url());
+  // An uninstall stops the app before it removes the app's data.
+  await page.goto('about:blank');
   // The preview keeps the session in localStorage and the app's own data in IndexedDB.
   const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin: new URL(page.url()).origin, storageTypes: 'indexeddb' });
-  await page.reload();
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
+  await page.goto('/');
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('authUser');
   await expect(getText(page, 'Already a member?')).toBeVisible();
 });

@@ -16,7 +16,7 @@ const IGNORED_CONSOLE_PATTERNS = [
 ];
 
 function recordProblems(page, problems) {
-  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('pageerror', (error) => problems.push(error.stack || error.message));
   page.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
     if (isProblem && !IGNORED_CONSOLE_PATTERNS.some((pattern) => pattern.test(message.text())))
