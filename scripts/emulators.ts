@@ -71,24 +71,24 @@ export async function startEmulators(dataDirectory?: string): Promise<RunningEmu
   });
 
   let isStopping = false;
-  async function stop(): Promise<void> {
+  async function stopEmulators(): Promise<void> {
     if (!isStopping) emulators.kill('SIGINT');
     isStopping = true;
     await exit;
   }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void stop().then(() => process.exit(130)));
+    process.on(signal, () => void stopEmulators().then(() => process.exit(130)));
   }
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await areFunctionsReady())) {
     if (hasExited || Date.now() > deadline) {
-      await stop();
+      await stopEmulators();
       throw new Error(`The emulators did not start. See ${LOG_FILE}.`);
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
-  return { stop };
+  return { stop: stopEmulators };
 }
 
 export async function seedEmulators(): Promise<void> {

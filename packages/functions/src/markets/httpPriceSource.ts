@@ -39,7 +39,7 @@ export interface HttpPriceSourceOptions {
   timeoutMs?: number;
 }
 
-function divide(dividend: number, divisor: number, decimalPlaces: number): string {
+function divideRates(dividend: number, divisor: number, decimalPlaces: number): string {
   return positiveDecimalStringSchema.parse(
     new Decimal(dividend).div(divisor).toDecimalPlaces(decimalPlaces).toString(),
   );
@@ -55,8 +55,8 @@ function parseQuote(body: unknown): PriceQuote {
   const time = Math.round(timestamp * SECOND_MS);
   if (time > Date.now() + MAX_CLOCK_SKEW_MS) throw new Error(`The quote's timestamp ${timestamp} is in the future.`);
 
-  const toPrice = (oztPerUsd: number): string => divide(1, oztPerUsd, PRICE_DECIMAL_PLACES);
-  const toPerEur = (perUsd: number): string => divide(perUsd, rates.EUR, MAX_DECIMAL_PLACES);
+  const toPrice = (oztPerUsd: number): string => divideRates(1, oztPerUsd, PRICE_DECIMAL_PLACES);
+  const toPerEur = (perUsd: number): string => divideRates(perUsd, rates.EUR, MAX_DECIMAL_PLACES);
   return {
     time,
     pricesUsd: {

@@ -53,14 +53,18 @@ const activePromptAtom = atom<ActivePrompt | null>(null);
 
 function renderConfirmation(
   { message, confirmLabel, cancelLabel = 'Cancel', isDestructive }: Confirmation,
-  answer: Answer<boolean>,
+  submitAnswer: Answer<boolean>,
 ): ReactNode {
   return (
     <>
       <Text color="textMuted">{message}</Text>
       <Column gap="sm">
-        <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => answer(true)} />
-        <Button label={cancelLabel} variant="secondary" onPress={() => answer()} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => submitAnswer(true)}
+        />
+        <Button label={cancelLabel} variant="secondary" onPress={() => submitAnswer()} />
       </Column>
     </>
   );
@@ -69,7 +73,7 @@ function renderConfirmation(
 function renderOptions<Value>(
   options: PromptOption<Value>[],
   selectedValue: Value | undefined,
-  answer: Answer<PromptOption<Value>>,
+  submitAnswer: Answer<PromptOption<Value>>,
 ): ReactNode {
   return (
     <View style={styles.options}>
@@ -81,7 +85,7 @@ function renderOptions<Value>(
           icon={option.icon}
           hasDivider={index < options.length - 1}
           trailing={option.value === selectedValue ? <Icon icon={Check} size={18} color="accentText" /> : null}
-          onPress={() => answer(option)}
+          onPress={() => submitAnswer(option)}
         />
       ))}
     </View>
@@ -95,23 +99,25 @@ export function usePrompts(): Prompts {
   return useMemo(() => {
     function showPrompt<Result>(
       title: string,
-      renderContent: (answer: Answer<Result>) => ReactNode,
+      renderContent: (submitAnswer: Answer<Result>) => ReactNode,
     ): Promise<Result | undefined> {
       return new Promise((resolve) => {
-        function answer(result?: Result): void {
+        function submitAnswer(result?: Result): void {
           // iOS refuses to present a modal during another's dismissal, so the caller resumes after it.
           setPrompt((prompt) => prompt && { ...prompt, isOpen: false, onDismiss: () => resolve(result) });
           if (Platform.OS !== 'ios') resolve(result);
         }
-        setPrompt({ title, isOpen: true, content: renderContent(answer), cancel: () => answer() });
+        setPrompt({ title, isOpen: true, content: renderContent(submitAnswer), cancel: () => submitAnswer() });
       });
     }
 
     return {
       confirmAction: async (confirmation) =>
-        (await showPrompt<boolean>(confirmation.title, (answer) => renderConfirmation(confirmation, answer))) ?? false,
+        (await showPrompt<boolean>(confirmation.title, (submitAnswer) =>
+          renderConfirmation(confirmation, submitAnswer),
+        )) ?? false,
       chooseOption: <Value,>(title: string, options: PromptOption<Value>[], selectedValue?: Value) =>
-        showPrompt<PromptOption<Value>>(title, (answer) => renderOptions(options, selectedValue, answer)),
+        showPrompt<PromptOption<Value>>(title, (submitAnswer) => renderOptions(options, selectedValue, submitAnswer)),
     };
   }, [setPrompt]);
 }

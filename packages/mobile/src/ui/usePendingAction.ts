@@ -18,7 +18,7 @@ export function usePendingAction(action: (() => unknown) | undefined): PendingAc
     setIsPending(value);
   }
 
-  function run(): void {
+  function runAction(): void {
     if (isPendingRef.current) return;
     const result = action?.();
     if (!(result instanceof Promise)) return;
@@ -26,5 +26,5 @@ export function usePendingAction(action: (() => unknown) | undefined): PendingAc
     result.catch(showErrorToast).finally(() => setPending(false));
   }
 
-  return { run, isPending };
+  return { run: runAction, isPending };
 }

@@ -16,7 +16,7 @@ async function openStore(uid = 'user-a') {
   return openedStore;
 }
 
-async function synchronize() {
+async function syncStore() {
   await store.pushMutations(server.send, onSuperseded);
   await server.deliverChanges(store);
 }
@@ -72,7 +72,7 @@ describe('HoldingStore', () => {
   });
 
   it('has no unchanged holding to download after a restart', async () => {
-    await synchronize();
+    await syncStore();
     expect(server.getChanges((await openStore()).getSnapshot().cursor)).toEqual([]);
   });
 
@@ -92,10 +92,10 @@ describe('HoldingStore', () => {
   });
 
   it('announces an edit that lost to a newer one', async () => {
-    await synchronize();
+    await syncStore();
     await store.updateHolding(HOLDING_ID, { notes: 'older' });
     server.records.set(HOLDING_ID, { ...server.records.get(HOLDING_ID), fieldUpdatedAt: { notes: Date.now() + 1000 } });
-    await synchronize();
+    await syncStore();
     expect(onSuperseded.mock.calls[0][0].id).toBe(HOLDING_ID);
   });
 
@@ -107,7 +107,7 @@ describe('HoldingStore', () => {
   });
 
   it.each(['header', 'shard/0'])('rebuilds a corrupt cache entry (%s) without dropping the queue', async (name) => {
-    await synchronize();
+    await syncStore();
     await store.updateHolding(HOLDING_ID, { notes: 'queued' });
     corruptKey(`/${name}`);
     store = await openStore();
@@ -118,9 +118,9 @@ describe('HoldingStore', () => {
   it('syncs an invalid holding once it is corrected', async () => {
     const invalidId = createId();
     await store.createHolding(invalidId, createTestHoldingFields({ purity: '0.4' }));
-    await synchronize();
+    await syncStore();
     await store.updateHolding(invalidId, { purity: '0.9' });
-    await synchronize();
+    await syncStore();
     expect(server.records.get(invalidId).purity).toBe('0.9');
   });
 
@@ -128,7 +128,7 @@ describe('HoldingStore', () => {
     beforeEach(async () => {
       server.holdingLimit = 0;
       await store.updateHolding(HOLDING_ID, { notes: 'edited' });
-      await synchronize();
+      await syncStore();
     });
 
     it('keeps the holding on the device, marked', () => {
@@ -138,13 +138,13 @@ describe('HoldingStore', () => {
     it('syncs the holding and its edits after an upgrade', async () => {
       server.holdingLimit = Infinity;
       await store.retryLimitedHoldings();
-      await synchronize();
+      await syncStore();
       expect(server.records.get(HOLDING_ID).notes).toBe('edited');
     });
 
     it('empties the queue when the holding is deleted', async () => {
       await store.deleteHolding(HOLDING_ID);
-      await synchronize();
+      await syncStore();
       expect(store.getSnapshot()).toMatchObject({ holdings: [], queue: [] });
     });
   });

@@ -67,11 +67,11 @@ function getCenteredX(centerX: number, width: number, chartWidth: number): numbe
   return Math.min(Math.max(centerX - width / 2, GAP), chartWidth - GAP - width);
 }
 
-function placeOnValueAxis(label: Label, centerY: number, plot: Bounds): Label {
+function positionValueLabel(label: Label, centerY: number, plot: Bounds): Label {
   return { ...label, x: plot.right + GAP, y: centerY - TAG_HEIGHT / 2 };
 }
 
-function placeOnTimeAxis(label: Label, centerX: number, plot: Bounds): Label {
+function positionTimeLabel(label: Label, centerX: number, plot: Bounds): Label {
   return { ...label, x: getCenteredX(centerX, label.width, plot.right + 2 * GAP), y: plot.bottom + GAP };
 }
 
@@ -91,7 +91,7 @@ function createAxesLayout(
   const maxValueStepCount = (plot.bottom - plot.top - 2 * PLOT_PADDING) / MIN_VALUE_TICK_SPACING;
   const { values, decimalPlaces } = getValueTicks(getValueDomain(options.points), maxValueStepCount);
   const valueLabels = values
-    .map((value) => placeOnValueAxis(createLabel(formatNumber(value, decimalPlaces), options), getY(value), plot))
+    .map((value) => positionValueLabel(createLabel(formatNumber(value, decimalPlaces), options), getY(value), plot))
     .filter(({ y }) => Math.abs(y - lastValueTag.y) >= TAG_HEIGHT);
   const timeLabels = getTimeTicks(timeDomain, (plot.right - plot.left) / MIN_TIME_TICK_SPACING)
     .map(({ time, text }) => ({ label: createLabel(text, options), centerX: getX(time) }))
@@ -111,8 +111,8 @@ function createStop(
   if (hasAxes) {
     return {
       ...position,
-      valueTag: placeOnValueAxis(valueTag, position.y, plot),
-      timeTag: placeOnTimeAxis(timeTag, position.x, plot),
+      valueTag: positionValueLabel(valueTag, position.y, plot),
+      timeTag: positionTimeLabel(timeTag, position.x, plot),
     };
   }
   const x = getCenteredX(position.x, valueTag.width + GAP + timeTag.width, width);

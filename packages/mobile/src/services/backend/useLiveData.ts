@@ -21,13 +21,13 @@ function useSubscription<Target, Data>(subscribe: Subscribe<Target, Data>, targe
 
   useEffect(() => {
     if (!targetJson) return;
-    function retry(): void {
+    function retrySubscription(): void {
       setResult(undefined);
       setAttemptCount(attemptCount + 1);
     }
     return subscribe(firestore, JSON.parse(targetJson) as Target, {
       onData: (data) => setResult({ targetJson, remote: { status: 'ready', data } }),
-      onError: (error) => setResult({ targetJson, remote: { status: 'error', error, retry } }),
+      onError: (error) => setResult({ targetJson, remote: { status: 'error', error, retry: retrySubscription } }),
     });
   }, [attemptCount, firestore, subscribe, targetJson]);
 

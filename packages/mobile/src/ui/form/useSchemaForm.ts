@@ -38,7 +38,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     else showErrorToast(error);
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setSubmitError(null);
@@ -46,5 +46,5 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     isSubmittingRef.current = false;
   }
 
-  return { form, submit, submitError };
+  return { form, submit: submitForm, submitError };
 }

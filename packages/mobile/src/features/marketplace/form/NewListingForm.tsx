@@ -56,7 +56,7 @@ export function NewListingForm({ holdingId, initialFields, onPublish, onPublishe
     setOpenedDraft(createEmptyDraft());
   }
 
-  async function publish(fields: ListingFields): Promise<void> {
+  async function publishListing(fields: ListingFields): Promise<void> {
     await onPublish(listingId, fields);
     await deleteDraft();
     onPublished(listingId);
@@ -82,7 +82,7 @@ export function NewListingForm({ holdingId, initialFields, onPublish, onPublishe
       defaultValues={openedDraft.values}
       banner={openedDraft === restoredDraft && draftNotice}
       onSaveDraft={(values) => saveDraft({ listingId, values })}
-      onSubmit={publish}
+      onSubmit={publishListing}
     />
   );
 }

@@ -58,10 +58,10 @@ export function usePriceRefresh(): PriceRefresh {
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  async function refresh(): Promise<unknown> {
+  async function refreshPrices(): Promise<unknown> {
     if (!isOnline) throw new AppError('offline', 'Refreshing the prices needs a connection.');
     return result.refetch({ throwOnError: true });
   }
 
-  return { download: toRemoteData(result), refresh };
+  return { download: toRemoteData(result), refresh: refreshPrices };
 }

@@ -32,14 +32,14 @@ export function AppLockGate(): ReactNode {
     }
   }
 
-  async function unlock(): Promise<void> {
+  async function unlockApp(): Promise<void> {
     if (isAuthenticatingRef.current) return;
     isAuthenticatingRef.current = true;
     Keyboard.dismiss();
     await deviceAuthentication.authenticateOwner('Unlock Fineweight').then(applyResult);
   }
 
-  const promptToUnlock = useEffectEvent(() => void unlock());
+  const promptToUnlock = useEffectEvent(() => void unlockApp());
   useEffect(() => {
     if (isLocked) promptToUnlock();
   }, [isLocked]);
@@ -57,5 +57,5 @@ export function AppLockGate(): ReactNode {
   }, [isEnabled]);
 
   if (!isEnabled || (isAppActive && !isLocked)) return null;
-  return <LockView isLocked={isLocked} hasFailed={hasFailed} onUnlock={unlock} />;
+  return <LockView isLocked={isLocked} hasFailed={hasFailed} onUnlock={unlockApp} />;
 }
